@@ -1,0 +1,3 @@
+import type { OperationTable } from './definition';
+
+export const callOperations = {} as const satisfies OperationTable;

@@ -1,0 +1,3 @@
+import type { OperationTable } from './definition';
+
+export const friendOperations = {} as const satisfies OperationTable;

@@ -1,0 +1,3 @@
+import type { OperationTable } from './definition';
+
+export const guideOperations = {} as const satisfies OperationTable;

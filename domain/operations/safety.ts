@@ -1,0 +1,3 @@
+import type { OperationTable } from './definition';
+
+export const safetyOperations = {} as const satisfies OperationTable;
