@@ -1,0 +1,2 @@
+export const callHandlers = {};
+export const callSweeps = {};

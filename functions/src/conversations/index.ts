@@ -1,0 +1,3 @@
+import { endConversation } from './endConversation';
+
+export const conversationHandlers = { endConversation };

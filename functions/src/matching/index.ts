@@ -1,0 +1,2 @@
+export const matchingHandlers = {};
+export const matchingSweeps = {};

@@ -1,0 +1,13 @@
+export interface IceSettings {
+  iceServers: { urls: string[]; username?: string; credential?: string }[];
+  iceTransportPolicy: 'all' | 'relay';
+}
+
+export interface IceProvider {
+  /** `requiresRelay` is true for a call with a teen, so that neither peer learns an IP address. */
+  createIceSettings(request: {
+    callId: string;
+    requiresRelay: boolean;
+    nowMs: number;
+  }): IceSettings;
+}

@@ -1,0 +1,2 @@
+export const safetyHandlers = {};
+export const safetySweeps = {};
