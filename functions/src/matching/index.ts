@@ -1,2 +1,8 @@
-export const matchingHandlers = {};
-export const matchingSweeps = {};
+import { cancelSearch, resumeSearch, startSearch } from './searchHandlers';
+import { sweepSearches } from './sweepSearches';
+
+export const matchingHandlers = { startSearch, cancelSearch, resumeSearch };
+
+export const matchingSweeps = {
+  sweepSearches: { schedule: 'every 1 minutes', run: sweepSearches },
+};

@@ -1,0 +1,66 @@
+import { FieldValue, Filter } from 'firebase-admin/firestore';
+import { REMATCH_COOLDOWN_MS } from '../../../domain/limits';
+import { getCollection, getConversations, getTimestamp, getUsers } from '../core/collections';
+import { retryOnConflict, tryWrite } from '../core/conflicts';
+import type { ServerContext } from '../core/context';
+import { getQueuedRequests } from './requestStore';
+
+async function loadBlockedIds(context: ServerContext, userId: string): Promise<string[]> {
+  const { docs } = await getCollection<{ blocked_id: string }>(context, 'blocks')
+    .where('blocker_id', '==', userId)
+    .select('blocked_id')
+    .get();
+  return docs.map((block): string => block.get('blocked_id'));
+}
+
+/** Partners in conversations that are open, or that closed within REMATCH_COOLDOWN_MS. */
+async function loadRecentPartnerIds(context: ServerContext, userId: string): Promise<string[]> {
+  const { docs } = await getConversations(context)
+    .where('member_ids', 'array-contains', userId)
+    .where(
+      Filter.or(
+        Filter.where('closed_at', '==', null),
+        Filter.where('closed_at', '>', getTimestamp(context, -REMATCH_COOLDOWN_MS)),
+      ),
+    )
+    .select('member_ids')
+    .get();
+  return docs
+    .flatMap((conversation): string[] => conversation.get('member_ids'))
+    .filter(memberId => memberId !== userId);
+}
+
+export async function loadExcludedIds(context: ServerContext, userId: string): Promise<string[]> {
+  const [blockedIds, partnerIds] = await Promise.all([
+    loadBlockedIds(context, userId),
+    loadRecentPartnerIds(context, userId),
+  ]);
+  return [...new Set([...blockedIds, ...partnerIds])];
+}
+
+/**
+ * Stops the running searches of two members from pairing. Call it after committing the block or the
+ * conversation that `actorId` created. A match can commit until this resolves and never afterwards,
+ * so query the pair's conversations after it.
+ *
+ * Only the actor's documents change, so the other member cannot detect a block.
+ */
+export async function excludePairFromMatching(
+  context: ServerContext,
+  actorId: string,
+  otherUserId: string,
+): Promise<void> {
+  // Fails the precondition of an enqueueRequest that has already loaded its exclusions.
+  await tryWrite(
+    getUsers(context).doc(actorId).update('exclusion_revision', FieldValue.increment(1)),
+  );
+  await retryOnConflict(async () => {
+    const snapshot = await getQueuedRequests(context).doc(actorId).get();
+    if (snapshot.data()?.state === 'searching') {
+      await snapshot.ref.update(
+        { excluded_ids: FieldValue.arrayUnion(otherUserId) },
+        { lastUpdateTime: snapshot.updateTime },
+      );
+    }
+  });
+}

@@ -1,0 +1,49 @@
+import type { DocumentReference, Timestamp, WriteResult } from 'firebase-admin/firestore';
+import { SECOND_MS } from '../../../domain/time';
+import { getCollection, getTimestamp, type Stored } from '../core/collections';
+import { tryWrite } from '../core/conflicts';
+import type { ServerContext } from '../core/context';
+
+export const LEASE_TTL_MS = 10 * SECOND_MS;
+
+/** match_leases/{poolId} */
+interface LeaseDocument {
+  expires_at: number;
+}
+
+/** A lease only prevents duplicate work. The preconditions in commitMatch prevent double matches. */
+export interface Lease {
+  ref: DocumentReference<Stored<LeaseDocument>>;
+  /** The time of the holder's last write. Any later write means that the lease was taken over. */
+  updateTime: Timestamp;
+}
+
+async function confirmLease(ref: Lease['ref'], write: Promise<WriteResult>): Promise<Lease | null> {
+  return (await tryWrite(write)) ? { ref, updateTime: (await write).writeTime } : null;
+}
+
+/** Returns null if another invocation has taken the lease over. */
+export function renewLease(context: ServerContext, lease: Lease): Promise<Lease | null> {
+  const write = lease.ref.update(
+    { expires_at: getTimestamp(context, LEASE_TTL_MS) },
+    { lastUpdateTime: lease.updateTime },
+  );
+  return confirmLease(lease.ref, write);
+}
+
+/** Returns null if another invocation holds an unexpired lease on the pool. */
+export async function acquireLease(context: ServerContext, poolId: string): Promise<Lease | null> {
+  const ref = getCollection<LeaseDocument>(context, 'match_leases').doc(poolId);
+  const snapshot = await ref.get();
+  const existing = snapshot.data();
+  if (!existing || !snapshot.updateTime) {
+    return confirmLease(ref, ref.create({ expires_at: getTimestamp(context, LEASE_TTL_MS) }));
+  }
+  const isExpired = existing.expires_at.toMillis() <= context.clock.now();
+  return isExpired ? renewLease(context, { ref, updateTime: snapshot.updateTime }) : null;
+}
+
+/** Does nothing if another invocation has taken the lease over. */
+export async function releaseLease(lease: Lease): Promise<void> {
+  await tryWrite(lease.ref.delete({ lastUpdateTime: lease.updateTime }));
+}
