@@ -1,1 +1,5 @@
-export const newsSweeps = {};
+import { refreshNews } from './refreshNews';
+
+export const newsSweeps = {
+  refreshNews: { schedule: 'every 30 minutes', run: refreshNews },
+};
