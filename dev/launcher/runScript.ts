@@ -35,7 +35,7 @@ async function cleanUpAndExit(exitCode: number): Promise<void> {
 /** Runs `main`, which can return an exit code. Cleans up after it returns, throws or is signalled. */
 export function runScript(main: () => Promise<number | void>): void {
   for (const signal of EXIT_SIGNALS) {
-    process.on(signal, () => void cleanUpAndExit(128 + constants.signals[signal]));
+    process.on(signal, () => cleanUpAndExit(128 + constants.signals[signal]));
   }
   main().then(
     exitCode => cleanUpAndExit(exitCode ?? 0),
