@@ -19,7 +19,6 @@ const RAW_CONTENT_TAGS = [
   'dc:creator',
 ];
 
-// With processEntities off, entities declared in a DOCTYPE are never expanded or loaded.
 const parser = new XMLParser({
   processEntities: false,
   ignoreAttributes: false,
@@ -40,16 +39,19 @@ const PREDEFINED_ENTITIES: Record<string, string> = {
   quot: '"',
   apos: "'",
 };
-const MAX_ASCII_CODE_POINT = 0x7f;
+const MAX_CODE_POINT = 0x10ffff;
+const C1_CONTROL_OR_SURROGATE = /[\u0080-\u009F\p{Surrogate}]/u;
 
-// References above ASCII are left to the HTML decoder, which also maps the windows-1252 numbers
-// (such as &#146;) that publishers emit.
+// An invalid reference is left to the HTML decoder, which maps the windows-1252 numbers that
+// publishers emit (such as &#146;) and replaces the rest.
 function decodeReference(name: string): string {
   if (!name.startsWith('#')) {
     return PREDEFINED_ENTITIES[name] ?? '';
   }
   const codePoint = name.startsWith('#x') ? parseInt(name.slice(2), 16) : Number(name.slice(1));
-  return codePoint <= MAX_ASCII_CODE_POINT ? String.fromCodePoint(codePoint) : `&${name};`;
+  const isValid =
+    codePoint <= MAX_CODE_POINT && !C1_CONTROL_OR_SURROGATE.test(String.fromCodePoint(codePoint));
+  return isValid ? String.fromCodePoint(codePoint) : `&${name};`;
 }
 
 function unescapeXml(rawText: string): string {
@@ -60,7 +62,13 @@ function unescapeXml(rawText: string): string {
     .trim();
 }
 
+/** Throws if `xml` declares an entity: feeds need none, and nested ones expand exponentially. */
 export function parseXml(xml: string): XmlElement {
+  const [prolog = ''] = xml.split(/<[a-z]/i, 1);
+  const entityName = prolog.match(/<!ENTITY[\s%]+([\w.:-]{1,40})/)?.[1];
+  if (entityName) {
+    throw new Error(`The document declares the entity "${entityName}"; entities are not supported`);
+  }
   return parser.parse(xml) as XmlElement;
 }
 

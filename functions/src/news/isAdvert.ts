@@ -21,11 +21,13 @@ const LABELLED_TEXT_PATTERNS = [
   new RegExp(`${SEPARATOR}(?:${LABEL})$`),
   new RegExp(`[[(](?:${LABEL})[\\])]`),
   /(?:^| )#(?:ad|sponsored)\b/,
-  /^(?:this (?:article|post|story) (?:is|was) )?(?:sponsored|paid for|brought to you) by /,
+  /^this (?:article|post|story) (?:is|was) (?:sponsored|paid for|brought to you) by /,
+  /(?:^|[[(|] ?)sponsored by [^,]+$/,
 ];
 const AFFILIATE_TITLE = /\b(?:promo|coupon|bonus) codes?\b/;
 const ADVERT_HOST =
   /^(?:ads?|adclick|adserver|paidpost|sponsored)\.[^.]+\.|(?:^|\.)(?:doubleclick\.net|googleadservices\.com|outbrain\.com|taboola\.com)$/;
+// A path segment of "ad" is also a country code and a hexadecimal shard.
 const ADVERT_PATH = new RegExp(`/(?!ad/)(?:${LABEL.replaceAll(' ', '[-_]?')})s?/`, 'i');
 
 interface AdvertCandidate {

@@ -21,6 +21,7 @@ import {
 export const MAX_ENTRY_COUNT = 1000;
 const TITLE_MAX_LENGTH = 300;
 const DESCRIPTION_MAX_LENGTH = 240;
+const TAG_MAX_LENGTH = 100;
 
 interface FeedDocument {
   bytes: Uint8Array;
@@ -102,7 +103,8 @@ function readDate(entry: XmlElement): string | null {
 function readTags(entry: XmlElement): string[] {
   return getChildren(entry, 'category', 'dc:subject', 'dc:creator', 'author')
     .flatMap(element => [element, ...getChildren(element, 'name')])
-    .map(element => getAttribute(element, 'term') || getText(element));
+    .map(element => getAttribute(element, 'term') || getText(element))
+    .filter(tag => tag.length <= TAG_MAX_LENGTH);
 }
 
 function readArticle(entry: XmlElement, feedBaseUrl: string): FeedArticle | null {
