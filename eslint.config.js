@@ -34,7 +34,18 @@ function restrictImports(files, patterns) {
 }
 
 module.exports = [
-  { ignores: ['.cache', 'android', 'ios', 'dist', '**/lib', 'test-results', 'coverage'] },
+  {
+    ignores: [
+      '.cache',
+      '.dev-data',
+      'android',
+      'ios',
+      'dist',
+      '**/lib',
+      'test-results',
+      'coverage',
+    ],
+  },
   ...reactNativeConfig,
   {
     rules: { curly: 'error', 'no-void': ['error', { allowAsStatement: true }] },

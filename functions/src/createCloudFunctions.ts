@@ -17,8 +17,8 @@ const SWEEP_TIMEOUT_S = 540;
 
 export interface CloudFunctions {
   api: ReturnType<typeof onCall>;
-  onMessageCreated: ReturnType<typeof onDocumentCreated<typeof MESSAGE_PATH>>;
-  onDeviceWritten: ReturnType<typeof onDocumentWritten<typeof DEVICE_PATH>>;
+  onMessageCreated: ReturnType<typeof onDocumentCreated>;
+  onDeviceWritten: ReturnType<typeof onDocumentWritten>;
   scheduled: Record<string, ScheduleFunction>;
 }
 
@@ -42,15 +42,17 @@ export function createCloudFunctions(createPorts: () => ServerPorts): CloudFunct
       if (event.data) {
         await handleMessageCreated(
           getContext(),
-          event.params.messageId,
+          event.data.id,
           event.data.data() as Stored<Message>,
         );
       }
     }),
 
-    onDeviceWritten: onDocumentWritten({ document: DEVICE_PATH, retry: true }, event =>
-      handleDeviceWritten(getContext(), event.params.deviceId),
-    ),
+    onDeviceWritten: onDocumentWritten({ document: DEVICE_PATH, retry: true }, async event => {
+      if (event.data) {
+        await handleDeviceWritten(getContext(), event.data.after.id);
+      }
+    }),
 
     scheduled: Object.fromEntries(
       Object.entries(sweeps).map(([name, { schedule, run }]) => [
