@@ -61,6 +61,7 @@ const nodeOptions = {
 };
 
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     {

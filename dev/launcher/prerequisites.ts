@@ -6,6 +6,7 @@ import path from 'node:path';
 import { HOST } from '../addresses';
 
 const MIN_JAVA_VERSION = 17;
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** A problem with the developer's machine. runScript prints its message without a stack trace. */
 export class SetupError extends Error {}
@@ -15,6 +16,14 @@ export function findExecutable(name: string): string | undefined {
     .split(path.delimiter)
     .map(directory => path.join(directory, name))
     .find(existsSync);
+}
+
+export function findChromium(): string {
+  const executable = process.env.CHROMIUM_PATH ?? CHROMIUM_NAMES.map(findExecutable).find(Boolean);
+  if (!executable || !existsSync(executable)) {
+    throw new SetupError('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
+  }
+  return executable;
 }
 
 function getJavaMajorVersion(): number {

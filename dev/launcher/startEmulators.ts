@@ -14,7 +14,7 @@ export const EMULATOR_LOG_FILE = path.join(LOG_DIRECTORY, 'emulators.log');
 
 const POLL_INTERVAL_MS = 100;
 /** The Functions emulator starts one process for each concurrent invocation of each function. */
-export const MAX_CONCURRENT_INVOCATIONS = 4;
+const MAX_CONCURRENT_INVOCATIONS = 4;
 
 interface EmulatorOptions {
   /** Also starts the Functions emulator on dev/functions, which must already be built. */

@@ -1,10 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { getBirthdateForAge } from '../../dev/seed/getBirthdateForAge';
 import type { Conversation } from '../../domain/documents/conversation';
 import type { Device } from '../../domain/documents/device';
 import { getFriendshipId, type Friendship } from '../../domain/documents/friendship';
 import type { Message } from '../../domain/documents/message';
 import type { User } from '../../domain/documents/user';
-import { DAY_MS, toUtcDate } from '../../domain/time';
 import { getNameReservationRef } from '../../functions/src/accounts/displayNames';
 import { getOrCreateUserId } from '../../functions/src/accounts/identities';
 import { buildNewUser } from '../../functions/src/accounts/savePrivateDetails';
@@ -24,13 +24,6 @@ import type { ServerContext } from '../../functions/src/core/context';
 
 export type TestMember = Stored<User> & { id: string; email: string };
 export type MemberOverrides = Partial<Stored<User>> & { age?: number; email?: string };
-
-const DAYS_PER_YEAR = 365.25;
-
-/** Returns a birthdate half a year away from a birthday. */
-export function getBirthdateForAge(age: number, nowMs: number) {
-  return toUtcDate(nowMs - (age + 0.5) * DAYS_PER_YEAR * DAY_MS);
-}
 
 /** Creates an onboarded member, 30 by default, with an identity, a reserved name and an Auth user. */
 export async function createMember(

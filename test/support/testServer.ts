@@ -3,23 +3,14 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { terminate, type Firestore } from 'firebase/firestore';
-import type { OperationName } from '../../domain/operations';
-import { executeOperation } from '../../functions/src/api/executeOperation';
 import type { ServerContext } from '../../functions/src/core/context';
 import type { ServerPorts } from '../../functions/src/ports';
-import { sweeps } from '../../functions/src/sweeps';
 import { createClientFirestore, type SignInProvider } from './clientFirestore';
 import { InMemoryMediaStorage } from './inMemoryMedia';
 import { InMemoryPushSender } from './inMemoryPush';
 import { ManualClock } from './manualClock';
 import { RecordingGuide, RecordingMailer, RecordingSmsSender } from './recordingProviders';
-
-interface CallOptions {
-  /** Unique for each call by default, so that tests do not share a rate limit. */
-  ipAddress?: string;
-  /** Replaces ports for this call, such as `{ guide: null }`. */
-  ports?: Partial<ServerPorts>;
-}
+import { createServerActions } from './serverActions';
 
 function createTestPorts() {
   const clock = new ManualClock();
@@ -54,21 +45,8 @@ export function createTestServer() {
   const context = { ...createTestPorts(), db: getFirestore(app), auth: getAuth(app) };
 
   return Object.assign(context satisfies ServerContext, {
+    ...createServerActions(context),
     projectId,
-
-    /** Runs an operation through the real router. A null `userId` is signed out. */
-    call<Name extends OperationName>(
-      userId: string | null,
-      name: Name,
-      input: unknown = {},
-      { ipAddress = randomUUID(), ports }: CallOptions = {},
-    ) {
-      return executeOperation({ ...context, ...ports }, { userId, ipAddress }, name, input);
-    },
-
-    runSweep(name: keyof typeof sweeps) {
-      return sweeps[name].run(context);
-    },
 
     connectClient(userId: string | null, provider: SignInProvider = 'custom') {
       const client = createClientFirestore(projectId, userId, provider);

@@ -1,0 +1,28 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { systemClock, type Clock } from '../../domain/time';
+
+export interface SharedClock extends Clock {
+  getOffset(): number;
+  setOffset(offsetMs: number): void;
+}
+
+/** The system time plus an offset. The offset is in a file, so every server process sees it. */
+export function createSharedClock(dataDirectory: string): SharedClock {
+  const offsetFile = path.join(dataDirectory, 'clock-offset');
+
+  function getOffset(): number {
+    return fs.existsSync(offsetFile) ? Number(fs.readFileSync(offsetFile, 'utf8')) : 0;
+  }
+
+  return {
+    now: () => Date.now() + getOffset(),
+    setTimer: systemClock.setTimer,
+    getOffset,
+    setOffset(offsetMs) {
+      // A rename is atomic, so no process reads a partly written file.
+      fs.writeFileSync(`${offsetFile}.tmp`, String(offsetMs));
+      fs.renameSync(`${offsetFile}.tmp`, offsetFile);
+    },
+  };
+}
