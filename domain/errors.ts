@@ -9,15 +9,24 @@ const COMMON_ERROR_CODES = [
   'not_found',
   'rate_limited',
   'provider_unavailable',
+] as const;
+
+/** Refusals that originate on the device. */
+const DEVICE_ERROR_CODES = [
   'offline',
   'server_unavailable',
+  'sign_up_locked',
+  'audio_in_use',
 ] as const;
 
 export type ErrorCode =
-  (typeof COMMON_ERROR_CODES)[number] | Operations[OperationName]['errors'][number];
+  | (typeof COMMON_ERROR_CODES)[number]
+  | (typeof DEVICE_ERROR_CODES)[number]
+  | Operations[OperationName]['errors'][number];
 
 export const ERROR_CODES: ReadonlySet<string> = new Set([
   ...COMMON_ERROR_CODES,
+  ...DEVICE_ERROR_CODES,
   ...Object.values(operations).flatMap((operation): readonly string[] => operation.errors),
 ]);
 

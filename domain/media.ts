@@ -1,4 +1,8 @@
-export const MEDIA_KINDS = ['voice', 'photo'] as const;
+import { MINUTE_MS } from './time';
+
+export const SIGNED_URL_TTL_MS = 10 * MINUTE_MS;
+
+const MEDIA_KINDS = ['voice', 'photo'] as const;
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 
 const MEBIBYTE = 1024 * 1024;

@@ -1,14 +1,16 @@
 import { OperationError, requireProvider } from '../../../domain/errors';
-import { buildMediaKey, MEDIA_LIMITS, type MediaKeyParts } from '../../../domain/media';
-import { MINUTE_MS } from '../../../domain/time';
+import {
+  buildMediaKey,
+  MEDIA_LIMITS,
+  SIGNED_URL_TTL_MS,
+  type MediaKeyParts,
+} from '../../../domain/media';
 import { requireConversation } from '../conversations/conversationStore';
 import { getMessages } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import type { Handler } from '../core/handler';
 import { assertValidContent } from './assertValidContent';
 import { assertCanSendMedia, requireMediaKey, requireOwnMediaKey } from './mediaAccess';
-
-export const SIGNED_URL_TTL_MS = 10 * MINUTE_MS;
 
 async function isMediaSent(context: ServerContext, parts: MediaKeyParts): Promise<boolean> {
   const message = (

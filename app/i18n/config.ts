@@ -1,0 +1,36 @@
+import { createInstance, type i18n as I18n } from 'i18next';
+import { LOCALES, type Locale } from '../../domain/catalog';
+import { en } from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const DEFAULT_LOCALE: Locale = 'en';
+
+export function createI18n(): I18n {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: DEFAULT_LOCALE,
+    fallbackLng: DEFAULT_LOCALE,
+    resources: { en: { translation: en } },
+    initAsync: false,
+    // React Native renders strings as text, so HTML escaping would corrupt names.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}
+
+/** Returns the first supported locale among BCP 47 `languageTags`. */
+export function resolveLocale(languageTags: string[]): Locale {
+  const supportedLocales = languageTags.flatMap(tag =>
+    LOCALES.filter(locale => locale === tag.toLowerCase().split(/[-_]/)[0]),
+  );
+  return supportedLocales[0] ?? DEFAULT_LOCALE;
+}
+
+export function getLayoutDirection(locale: Locale): 'ltr' | 'rtl' {
+  return locale === 'ar' ? 'rtl' : 'ltr';
+}

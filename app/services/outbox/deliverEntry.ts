@@ -1,0 +1,81 @@
+import {
+  doc,
+  runTransaction,
+  serverTimestamp,
+  setDoc,
+  type FirestoreError,
+} from 'firebase/firestore';
+import { OperationError, requireProvider } from '../../../domain/errors';
+import {
+  updateOutboxEntry,
+  type MediaContent,
+  type OutboxEntry,
+} from '../../redux/slices/outboxSlice';
+import type { SessionContext } from '../serviceContext';
+import { getMessagesRef } from '../messages/messageQueries';
+import { buildEntryMediaKey, buildOutgoingMessage } from './buildOutgoingMessage';
+
+const PROGRESS_STEP_COUNT = 20;
+
+function isPermissionDenied(error: unknown): boolean {
+  return (error as FirestoreError).code === 'permission-denied';
+}
+
+async function uploadMedia(
+  session: SessionContext,
+  entry: OutboxEntry,
+  { type, file }: MediaContent,
+): Promise<void> {
+  const url = await session.ports.files.resolveUrl(file.uri);
+  await requireProvider(session.mediaStore).put(
+    buildEntryMediaKey(entry, session.userId, type),
+    { url, mimeType: file.mimeType, sizeBytes: file.sizeBytes },
+    fraction => {
+      // Each change of the outbox is persisted, so progress advances in steps.
+      const uploadProgress = Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
+      session.store.dispatch(updateOutboxEntry({ id: entry.id, uploadProgress }));
+    },
+  );
+}
+
+async function writeMessage(session: SessionContext, entry: OutboxEntry): Promise<void> {
+  const messageRef = doc(getMessagesRef(session, entry.conversationId), entry.id);
+  try {
+    await setDoc(messageRef, {
+      ...buildOutgoingMessage(entry, session.userId),
+      created_at: serverTimestamp(),
+    });
+  } catch (error) {
+    if (!isPermissionDenied(error)) {
+      throw error;
+    }
+    // After a lost acknowledgement the retry is an update, which the rules also deny. A transaction
+    // reads from the server, whereas getDoc can answer from a listener that lags behind.
+    const snapshot = await runTransaction(session.firestore, transaction =>
+      transaction.get(messageRef),
+    );
+    if (snapshot.get('sender_id') !== session.userId) {
+      throw error;
+    }
+  }
+}
+
+/** Resolves when the server has the message. Safe to repeat for the same entry. */
+export async function deliverEntry(session: SessionContext, entry: OutboxEntry): Promise<void> {
+  const { content } = entry;
+  if (content.type !== 'text') {
+    await uploadMedia(session, entry, content);
+  }
+  if (content.type === 'photo') {
+    await session.callOperation('sendPhoto', {
+      conversation_id: entry.conversationId,
+      message_id: entry.id,
+    });
+    return;
+  }
+  try {
+    await writeMessage(session, entry);
+  } catch (error) {
+    throw isPermissionDenied(error) ? new OperationError('conversation_closed') : error;
+  }
+}
