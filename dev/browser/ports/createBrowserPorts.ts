@@ -7,7 +7,7 @@ import { createHttpMediaStore } from '../../standIns/httpMediaStore';
 import { createRelayPushGateway } from '../../standIns/relayPush';
 import type { DeviceStore } from '../device/deviceStore';
 import type { LaunchOptions } from '../device/phoneUrl';
-import { observeField } from '../device/store';
+import { createStore, observeField } from '../device/store';
 import { createDialogQueue } from '../system/dialogQueue';
 import type { SystemUi } from '../system/PhoneShell';
 import { createAddressBook } from './addressBook';
@@ -30,6 +30,11 @@ export function createBrowserPorts(
 ): { ports: AppPorts; systemUi: SystemUi } {
   const dialogs = createDialogQueue();
   const notifications = createNotificationCenter(device, notificationData);
+  const systemUi = {
+    dialogs,
+    notifications,
+    interfaceLocale: createStore({ lang: 'en', dir: 'ltr' }),
+  };
   const files = createFileStore(`${device.phoneId}:files`);
   const pushStorage = createKeyValueStorage(`${device.phoneId}:push:`);
   const network: NetworkMonitor = {
@@ -45,7 +50,7 @@ export function createBrowserPorts(
     network,
     lifecycle: { subscribe: listener => observeField(device, 'isForeground', listener) },
     device: deviceInfo,
-    system: createSystemActions(dialogs),
+    system: createSystemActions(systemUi),
     permissions: createPermissions(device, dialogs),
     notifications,
     recorder: createAudioRecorder(device, files),
@@ -56,5 +61,5 @@ export function createBrowserPorts(
     createMediaStore: createHttpMediaStore,
     views: { DatePicker, WebView },
   };
-  return { ports, systemUi: { dialogs, notifications } };
+  return { ports, systemUi };
 }

@@ -1,5 +1,5 @@
 import type { DeviceInfo, SystemActions } from '../../../app/ports/system';
-import type { DialogQueue } from '../system/dialogQueue';
+import type { SystemUi } from '../system/PhoneShell';
 
 export const deviceInfo: DeviceInfo = {
   platform: 'android',
@@ -8,7 +8,7 @@ export const deviceInfo: DeviceInfo = {
     new Intl.Locale(Intl.DateTimeFormat().resolvedOptions().locale).maximize().region ?? 'US',
 };
 
-export function createSystemActions(dialogs: DialogQueue): SystemActions {
+export function createSystemActions({ dialogs, interfaceLocale }: SystemUi): SystemActions {
   return {
     copyText(text) {
       void navigator.clipboard.writeText(text);
@@ -34,6 +34,7 @@ export function createSystemActions(dialogs: DialogQueue): SystemActions {
     setInterfaceLocale(locale, direction) {
       document.documentElement.lang = locale;
       document.documentElement.dir = direction;
+      interfaceLocale.updateState({ lang: locale, dir: direction });
     },
   };
 }

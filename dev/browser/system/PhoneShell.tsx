@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import markUrl from '../../../app/assets/mark.svg';
 import type { LocalNotification } from '../../../app/ports/notifications';
 import type { DeviceStore } from '../device/deviceStore';
 import { buildPhoneUrl } from '../device/phoneUrl';
-import { useStoreState } from '../device/store';
+import { useStoreState, type Store } from '../device/store';
 import type { NotificationCenter } from '../ports/notifications';
 import type { DialogQueue } from './dialogQueue';
 import { SystemDialog } from './SystemDialog';
@@ -12,6 +13,8 @@ import './phone.css';
 export interface SystemUi {
   dialogs: DialogQueue;
   notifications: NotificationCenter;
+  /** Props from which react-native-web resolves start and end styles. */
+  interfaceLocale: Store<{ lang: string; dir: string }>;
 }
 
 interface PhoneShellProps {
@@ -24,6 +27,7 @@ interface PhoneShellProps {
 export function PhoneShell({ device, systemUi, children }: PhoneShellProps): ReactNode {
   const { isForeground, notifications } = useStoreState(device);
   const banner = useStoreState(systemUi.notifications.banner);
+  const interfaceLocale = useStoreState(systemUi.interfaceLocale);
   const [dialog] = useStoreState(systemUi.dialogs).queue;
 
   // A start in the background is headless: the services run, and no screen is mounted.
@@ -50,7 +54,7 @@ export function PhoneShell({ device, systemUi, children }: PhoneShellProps): Rea
   return (
     <>
       <div id="app" inert={!isForeground}>
-        {hasLaunched && children}
+        <View {...interfaceLocale}>{hasLaunched && children}</View>
       </div>
       {!isForeground && (
         <div className="home-screen">

@@ -3,12 +3,22 @@
 #app {
   position: fixed;
   inset: 0;
-  display: flex;
-  flex-direction: column;
+  display: grid;
+  grid-template: 100% / 100%;
 
   &[inert] {
     visibility: hidden;
   }
+}
+
+/* As on a phone, a multiline TextInput grows with its text, and a focused one has no outline. */
+textarea {
+  field-sizing: content;
+}
+
+input[dir],
+textarea[dir] {
+  outline: none;
 }
 
 .web-view {

@@ -1,0 +1,4 @@
+import { createApp } from '../../App';
+import { bootPhone } from './bootPhone';
+
+void bootPhone(createApp);
