@@ -1,7 +1,4 @@
-export interface IceSettings {
-  iceServers: { urls: string[]; username?: string; credential?: string }[];
-  iceTransportPolicy: 'all' | 'relay';
-}
+import type { IceSettings } from '../../../domain/operations/calls';
 
 export interface IceProvider {
   /** `requiresRelay` is true for a call with a teen, so that neither peer learns an IP address. */
