@@ -6,6 +6,7 @@ import {
   type FirestoreError,
 } from 'firebase/firestore';
 import { OperationError, requireProvider } from '../../../domain/errors';
+import { getGuideConversationId } from '../../../domain/guide/conversation';
 import {
   updateOutboxEntry,
   type MediaContent,
@@ -63,6 +64,10 @@ async function writeMessage(session: SessionContext, entry: OutboxEntry): Promis
 /** Resolves when the server has the message. Safe to repeat for the same entry. */
 export async function deliverEntry(session: SessionContext, entry: OutboxEntry): Promise<void> {
   const { content } = entry;
+  if (content.type === 'text' && entry.conversationId === getGuideConversationId(session.userId)) {
+    await session.callOperation('sendGuideMessage', { message_id: entry.id, body: content.body });
+    return;
+  }
   if (content.type !== 'text') {
     await uploadMedia(session, entry, content);
   }

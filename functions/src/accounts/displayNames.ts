@@ -16,7 +16,7 @@ const COLLECTIONS_WITH_MEMBER_NAMES = ['conversations', 'friendships'];
 
 /** The id is a hash because a name can contain characters that document ids cannot. */
 export function getNameReservationRef(
-  context: ServerContext,
+  context: Pick<ServerContext, 'db'>,
   displayName: string,
 ): DocumentReference<NameReservation> {
   const reservationId = createHash('sha256').update(foldText(displayName)).digest('hex');
