@@ -1,5 +1,11 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`. The worklets plugin must be last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: [
+    // zod uses `export * as`.
+    '@babel/plugin-transform-export-namespace-from',
+    // @formatjs/intl-pluralrules uses static class blocks.
+    '@babel/plugin-transform-class-static-block',
+    // Must be last.
+    'react-native-worklets/plugin',
+  ],
 };
