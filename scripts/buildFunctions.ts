@@ -1,0 +1,3 @@
+import { buildFunctionsPackage } from './release/buildFunctionsPackage';
+
+void buildFunctionsPackage();
