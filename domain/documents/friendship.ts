@@ -1,17 +1,21 @@
-import type { CalendarDate } from '../time';
+import type { Streak } from '../streak';
+import { DAY_MS } from '../time';
 import type { SharedByMembers } from './conversation';
 
+/** The time for which a declined requester cannot ask the same member again. */
+export const DECLINE_COOLDOWN_MS = 7 * DAY_MS;
+
 /** friendships/{friendshipId} */
-export interface Friendship extends SharedByMembers {
+export interface Friendship extends SharedByMembers, Streak {
   user_low: string;
   user_high: string;
   conversation_id: string;
   state: 'pending' | 'accepted' | 'declined';
   requested_by: string;
-  streak_count: number;
-  streak_last_day: CalendarDate | null;
-  /** The last UTC day on which user_low (a) and user_high (b) sent a message. */
-  day_flags: { a: CalendarDate | null; b: CalendarDate | null };
+  /** Present in the accepted state. It is Firestore's time, like a message's created_at. */
+  accepted_at?: number;
+  /** Present in the declined state. */
+  declined_at?: number;
 }
 
 export function getFriendshipId(userId: string, otherUserId: string): string {

@@ -11,13 +11,14 @@ interface RateLimitCounter {
 }
 
 /**
- * Adds one to the counter of `key` in the current fixed window, and throws rate_limited above
+ * Adds `weight` to the counter of `key` in the current fixed window, and throws rate_limited above
  * `maxCount`. The increment precedes the read, so concurrent calls cannot exceed the limit.
  */
 export async function enforceRateLimit(
   context: ServerContext,
   key: string,
   { maxCount, windowMs }: RateLimit,
+  weight = 1,
 ): Promise<void> {
   const nowMs = context.clock.now();
   const windowEndMs = (Math.floor(nowMs / windowMs) + 1) * windowMs;
@@ -25,7 +26,7 @@ export async function enforceRateLimit(
   const counterRef = getCollection<RateLimitCounter>(context, 'rate_limits').doc(counterId);
 
   await counterRef.set(
-    { count: FieldValue.increment(1), expires_at: Timestamp.fromMillis(windowEndMs) },
+    { count: FieldValue.increment(weight), expires_at: Timestamp.fromMillis(windowEndMs) },
     { merge: true },
   );
   const counter = (await counterRef.get()).data();

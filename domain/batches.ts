@@ -1,0 +1,8 @@
+/** Splits `items` into consecutive arrays of at most `batchSize` items. */
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  const batches: Item[][] = [];
+  for (let index = 0; index < items.length; index += batchSize) {
+    batches.push(items.slice(index, index + batchSize));
+  }
+  return batches;
+}
