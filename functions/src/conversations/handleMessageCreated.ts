@@ -2,6 +2,7 @@ import { getPartnerId } from '../../../domain/documents/conversation';
 import type { Message } from '../../../domain/documents/message';
 import type { Stored } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { recordStreakMessage } from '../friends/recordStreakMessage';
 import { sendPush } from '../push/sendPush';
 import { updateConversationSummary } from './updateConversationSummary';
 
@@ -29,4 +30,5 @@ export async function handleMessageCreated(
       display_name: senderName,
     });
   }
+  await recordStreakMessage(context, senderId, recipientId, message.created_at);
 }
