@@ -21,7 +21,6 @@ const LATIN_PATTERNS = [
   'usuarioeliminado',
   'utilisateursupprime',
   '|a?guide',
-  'theaiguide',
   'guiaia',
   'guiadeia',
   'guideia',
@@ -60,6 +59,7 @@ export function isReservedName(displayName: string): boolean {
   const compactName = foldedName.replace(/[^\p{L}\p{M}\p{N}@$]/gu, '');
   return (
     latinMatcher.hasMatch(compactName) ||
+    /\bai\W*guide/.test(foldedName) ||
     NON_LATIN_TERMS.some(term => compactName.includes(term)) ||
     splitWords(foldedName).some(word => RESERVED_WORDS.has(word))
   );

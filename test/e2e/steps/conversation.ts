@@ -1,0 +1,79 @@
+import type { Locator } from '@playwright/test';
+import { createConversation, createMember, type MemberOverrides } from '../../support/factories';
+import type { Backend } from '../support/backend';
+import { expect } from '../support/fixtures';
+import type { Phone } from '../support/phone';
+
+/** Creates two members and an open conversation between them. */
+export async function createPair(
+  server: Backend,
+  overrides: MemberOverrides = {},
+  conversationOverrides = {},
+) {
+  const [member, partner] = await Promise.all([
+    createMember(server, overrides),
+    createMember(server, overrides),
+  ]);
+  return {
+    member,
+    partner,
+    conversation: await createConversation(server, member, partner, conversationOverrides),
+  };
+}
+
+export function getButton({ page }: Phone, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getConversationRow({ page }: Phone, partner: { display_name: string }) {
+  return page.getByTestId('conversation-row').filter({ hasText: partner.display_name });
+}
+
+export function getComposer({ page }: Phone) {
+  return page.getByRole('textbox', { name: 'Message' });
+}
+
+export function getMessages({ page }: Phone) {
+  return page.getByTestId('message');
+}
+
+export function getMessage(phone: Phone, text: string) {
+  return getMessages(phone).filter({ has: phone.page.getByText(text, { exact: true }) });
+}
+
+export async function openConversation(phone: Phone, partner: { display_name: string }) {
+  await getConversationRow(phone, partner).click();
+  await expect(phone.page.getByTestId('message-list')).toBeVisible();
+}
+
+export async function sendText(phone: Phone, text: string) {
+  await getComposer(phone).fill(text);
+  await getButton(phone, 'Send').click();
+}
+
+/** Holds the last text in `message`, which is on its bubble, until the menu opens. */
+export async function openMessageMenu({ page }: Phone, message: Locator) {
+  await message.locator('[dir=auto]').last().hover();
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.mouse.up();
+}
+
+/** Holds the record button until the timer passes one second. The caller releases the mouse. */
+export async function holdRecordButton(phone: Phone) {
+  await getButton(phone, 'Record a voice note').hover();
+  await phone.page.mouse.down();
+  await waitForRecordedAudio(phone);
+}
+
+export async function waitForRecordedAudio({ page }: Phone) {
+  await expect(page.getByRole('timer')).toHaveText(/^0:(?!00|01)\d\d$/);
+}
+
+export async function readStoredMessages(server: Backend, conversationId: string) {
+  const { docs } = await server.db
+    .collection(`conversations/${conversationId}/messages`)
+    .orderBy('created_at')
+    .get();
+  return docs.map(snapshot => snapshot.data());
+}
