@@ -1,3 +1,4 @@
+import type { CallPush } from '../push';
 import { SECOND_MS } from '../time';
 import type { SharedByMembers } from './conversation';
 
@@ -51,4 +52,19 @@ export function getSignalsPath(callId: string): string {
 
 export function isLiveCall({ state }: Pick<Call, 'state'>): boolean {
   return state === 'ringing' || state === 'active';
+}
+
+/** Every call push is addressed to the callee. */
+export function buildCallPush(
+  type: CallPush['type'],
+  callId: string,
+  call: Pick<Call, 'caller_id' | 'callee_id' | 'conversation_id' | 'member_names'>,
+): CallPush {
+  return {
+    type,
+    call_id: callId,
+    recipient_id: call.callee_id,
+    conversation_id: call.conversation_id,
+    display_name: call.member_names[call.caller_id] ?? '',
+  };
 }

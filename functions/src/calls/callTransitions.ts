@@ -1,10 +1,10 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import {
+  buildCallPush,
   CALL_HEARTBEAT_TIMEOUT_MS,
   type Call,
   type CallEndReason,
 } from '../../../domain/documents/call';
-import type { CallPush } from '../../../domain/push';
 import { SECOND_MS } from '../../../domain/time';
 import { buildServerMessage } from '../conversations/buildServerMessage';
 import { getMessages, getTimestamp, type Stored } from '../core/collections';
@@ -26,21 +26,6 @@ export function getCallOutcome(call: Stored<Call>, reason: CallEndReason): CallO
   return call.state === 'ringing'
     ? { state: 'missed', end_reason: null }
     : { state: 'ended', end_reason: reason };
-}
-
-export function sendCallPush(
-  context: ServerContext,
-  type: CallPush['type'],
-  callId: string,
-  call: Stored<Call>,
-): Promise<void> {
-  return sendPush(context, {
-    type,
-    call_id: callId,
-    recipient_id: call.callee_id,
-    conversation_id: call.conversation_id,
-    display_name: call.member_names[call.caller_id] ?? '',
-  });
 }
 
 export function buildHeartbeatFields(
@@ -71,7 +56,7 @@ export async function activateCall(
     .update(snapshot.ref, changes, { lastUpdateTime: snapshot.updateTime })
     .update(getCallLocks(context).doc(call.callee_id), { installation_id: installationId })
     .commit();
-  await sendCallPush(context, 'call_stopped', snapshot.id, call);
+  await sendPush(context, buildCallPush('call_stopped', snapshot.id, call));
 }
 
 /** Atomically finishes a live call, frees both members and adds the conversation's message. */
@@ -103,7 +88,7 @@ export async function finishCall(
     .commit();
 
   if (call.state === 'ringing') {
-    await sendCallPush(context, 'call_stopped', snapshot.id, call);
+    await sendPush(context, buildCallPush('call_stopped', snapshot.id, call));
   }
   // Signals contain IP addresses, so they do not outlive the call.
   await context.db.recursiveDelete(context.db.collection(call.channel));

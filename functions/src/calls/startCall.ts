@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getAgeGroup } from '../../../domain/age';
 import {
+  buildCallPush,
   getSignalsPath,
   isLiveCall,
   RING_TIMEOUT_MS,
@@ -13,6 +14,7 @@ import { getTimestamp, getUsers, type Stored } from '../core/collections';
 import { retryOnConflict } from '../core/conflicts';
 import type { ServerContext } from '../core/context';
 import type { Handler, MemberCaller } from '../core/handler';
+import { sendPush } from '../push/sendPush';
 import { findCallRefusal, issueIceSettings } from './callPolicy';
 import { getCallLocks, getCalls, readCallLock, type CallSnapshot } from './callStore';
 import {
@@ -20,7 +22,6 @@ import {
   finishCall,
   getCallOutcome,
   readCallEnforcingDeadline,
-  sendCallPush,
 } from './callTransitions';
 import { deleteCall } from './endCalls';
 
@@ -149,7 +150,7 @@ export const startCall: Handler<'startCall'> = async (context, caller, input) =>
 
   const role = call.caller_id === caller.id ? 'caller' : 'callee';
   if (role === 'caller') {
-    await sendCallPush(context, 'call_started', callId, call);
+    await sendPush(context, buildCallPush('call_started', callId, call));
   }
   return { call_id: callId, role, ice_settings: issueIceSettings(context, callId, call) };
 };
