@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ConversationScreen } from '../screens/Conversation/ConversationScreen';
 import { EditProfileScreen, EditTopicsScreen } from '../screens/EditProfile/EditProfileScreens';
+import { GuideChatScreen } from '../screens/GuideChat/GuideChatScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { SearchingScreen } from '../screens/Searching/SearchingScreen';
 import { Stack, useStackOptions } from './routes';
@@ -17,6 +18,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="EditTopics" component={EditTopicsScreen} />
+        <Stack.Screen name="GuideChat" component={GuideChatScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

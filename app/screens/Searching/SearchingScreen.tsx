@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GUIDE_OFFER_DELAY_MS } from '../../../domain/limits';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { useSearch } from '../../hooks/matching/useSearch';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { ScreenProps } from '../../navigation/routes';
+import { GuideOffer } from '../GuideChat/GuideOffer';
 import { NotificationPrompt } from './NotificationPrompt';
 import { SearchRing } from './SearchRing';
 
@@ -62,6 +64,7 @@ export function SearchingScreen({ navigation, route }: ScreenProps<'Searching'>)
       header={header}
       footer={
         <>
+          {phase === 'searching' && search.elapsedMs >= GUIDE_OFFER_DELAY_MS && <GuideOffer />}
           <ErrorText error={search.cancelError} />
           <Button
             variant="neutral"
