@@ -1,6 +1,4 @@
-import { once } from 'node:events';
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { NEWS_CATEGORIES } from '../../domain/news/categories';
 import { FEEDS } from '../../functions/src/news/publishers';
 import { getLocalFeedPath } from './createLocalFetchFeed';
@@ -32,26 +30,4 @@ export function handleNewsRequest(request: IncomingMessage, response: ServerResp
     return true;
   }
   return false;
-}
-
-interface FeedServer {
-  origin: string;
-  close(): Promise<void>;
-}
-
-/** Listens on loopback. A `port` of 0 picks a free one. */
-export async function startFeedServer(port: number): Promise<FeedServer> {
-  const server = createServer((request, response) => {
-    if (!handleNewsRequest(request, response)) {
-      response.writeHead(404).end();
-    }
-  });
-  await once(server.listen(port, '127.0.0.1'), 'listening');
-  return {
-    origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    async close() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
-  };
 }

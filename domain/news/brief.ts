@@ -16,7 +16,7 @@ export interface Brief {
 }
 
 /** Returns Top stories, then the distinct categories of `interests` in their order. */
-export function getBriefCategories(interests: readonly Interest[]): NewsCategory[] {
+function getBriefCategories(interests: readonly Interest[]): NewsCategory[] {
   return ['general', ...new Set(interests.map(interest => CATEGORY_BY_INTEREST[interest]))];
 }
 
