@@ -1,6 +1,7 @@
 import type { Clock } from '../../domain/time';
 import type { AddressBook } from './addressBook';
 import type { AudioPlayer, AudioRecorder } from './audio';
+import type { CallPorts } from './calls';
 import type { FirebaseClient } from './firebase';
 import type { MediaStoreFactory } from './mediaStore';
 import type { NotificationPresenter } from './notifications';
@@ -42,6 +43,7 @@ export interface ServicePorts extends AppProviders {
   player: AudioPlayer;
   photoPicker: PhotoPicker;
   addressBook: AddressBook;
+  calls: CallPorts;
 }
 
 export interface AppPorts extends ServicePorts {

@@ -1,5 +1,6 @@
 import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
 import type { Unsubscribe } from '../ports/subscription';
+import { callReducer } from './slices/callSlice';
 import { deviceReducer } from './slices/deviceSlice';
 import { draftsReducer } from './slices/draftsSlice';
 import { outboxReducer } from './slices/outboxSlice';
@@ -7,6 +8,7 @@ import { runtimeReducer } from './slices/runtimeSlice';
 import { voiceReducer } from './slices/voiceSlice';
 
 const rootReducer = combineReducers({
+  call: callReducer,
   device: deviceReducer,
   drafts: draftsReducer,
   outbox: outboxReducer,

@@ -34,6 +34,7 @@ export const ConversationRow = memo(function ConversationRowContent({
 
   return (
     <Touchable
+      testID="conversation-row"
       aria-label={labelParts.join(', ')}
       onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
       style={styles.row}
