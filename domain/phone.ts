@@ -39,9 +39,14 @@ export function hashPhoneNumber(e164: string): string {
   return bytesToHex(sha256(utf8ToBytes(e164)));
 }
 
-/** Returns "+1 201 555 0123", isolated so that right-to-left text does not reorder its groups. */
+/** Wraps a number in a left-to-right isolate, so right-to-left text does not reorder its groups. */
+export function isolatePhoneNumber(text: string): string {
+  return `\u2066${text}\u2069`;
+}
+
+/** Formats an E.164 number for display, as in "+1 201 555 0123". */
 export function formatPhoneNumber(e164: string): string {
-  return `\u2066${parsePhoneNumberFromString(e164)?.formatInternational() ?? e164}\u2069`;
+  return isolatePhoneNumber(parsePhoneNumberFromString(e164)?.formatInternational() ?? e164);
 }
 
 /** Parses a typed number to E.164. Without `region`, the number must have a country code. */

@@ -26,12 +26,9 @@ export interface Streak extends StreakTotal {
 }
 
 export interface StreakStatus {
-  /** Zero after a missed day. */
   dayCount: number;
   /** Whose message the current UTC day still needs. */
   waitingFor: 'both' | 'self' | 'partner' | 'nobody';
-  /** The end of the current UTC day. */
-  deadlineMs: number;
 }
 
 export const INITIAL_STREAK: Streak = {
@@ -105,15 +102,24 @@ function getWaitingFor(hasSelfSent: boolean, hasPartnerSent: boolean): StreakSta
   return hasPartnerSent ? 'self' : 'both';
 }
 
+/** Returns the count to show, which is zero from the day after a missed day. */
+export function getStreakDayCount(streak: Streak, nowMs: number): number {
+  return isOnOrAfter(streak.streak_last_day, toUtcDate(nowMs - DAY_MS)) ? streak.streak_count : 0;
+}
+
+/** Returns the last millisecond of the current UTC day. */
+export function getStreakDeadline(nowMs: number): number {
+  return Date.parse(toUtcDate(nowMs)) + DAY_MS - 1;
+}
+
 /** Describes the streak as `side` sees it. A stored day may be ahead of a slow device clock. */
 export function getStreakStatus(streak: Streak, side: StreakSide, nowMs: number): StreakStatus {
   const today = toUtcDate(nowMs);
   return {
-    dayCount: isOnOrAfter(streak.streak_last_day, addDays(today, -1)) ? streak.streak_count : 0,
+    dayCount: getStreakDayCount(streak, nowMs),
     waitingFor: getWaitingFor(
       isOnOrAfter(streak.day_flags[side], today),
       isOnOrAfter(streak.day_flags[side === 'a' ? 'b' : 'a'], today),
     ),
-    deadlineMs: Date.parse(addDays(today, 1)),
   };
 }

@@ -1,9 +1,7 @@
-import { useSession } from '../../context/ServicesContext';
-import { createFriendshipsQuery } from '../../services/friends/friendshipsQuery';
-import { useLiveQuery } from '../useLiveQuery';
+import { useFriendships } from './useFriendships';
 
 export function useIsFriend(partnerId: string | null): boolean {
-  const friendships = useLiveQuery(createFriendshipsQuery(useSession())).data ?? [];
+  const friendships = useFriendships().data ?? [];
   return (
     partnerId !== null &&
     friendships.some(
