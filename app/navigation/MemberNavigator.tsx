@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { ArticleScreen } from '../screens/Article/ArticleScreen';
 import { ConversationScreen } from '../screens/Conversation/ConversationScreen';
 import { EditProfileScreen, EditTopicsScreen } from '../screens/EditProfile/EditProfileScreens';
 import { GuideChatScreen } from '../screens/GuideChat/GuideChatScreen';
+import { PhoneNumberScreen } from '../screens/PhoneNumber/PhoneNumberScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { SearchingScreen } from '../screens/Searching/SearchingScreen';
 import { Stack, useStackOptions } from './routes';
@@ -19,6 +21,8 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="EditTopics" component={EditTopicsScreen} />
         <Stack.Screen name="GuideChat" component={GuideChatScreen} />
+        <Stack.Screen name="Article" component={ArticleScreen} />
+        <Stack.Screen name="PhoneNumber" component={PhoneNumberScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -8,9 +8,12 @@ import { Icon, type IconName } from '../components/Icon';
 import { useAppearance } from '../context/AppearanceContext';
 import { useSession } from '../context/ServicesContext';
 import { useConversationList } from '../hooks/conversations/useConversationList';
+import { useFriendRequestCount } from '../hooks/friends/useFriendships';
 import { useSearchRecovery } from '../hooks/matching/useSearchRecovery';
+import { FriendsScreen } from '../screens/Friends/FriendsScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { MeScreen } from '../screens/Me/MeScreen';
+import { NewsScreen } from '../screens/News/NewsScreen';
 import { startDeviceRegistration } from '../services/notifications/deviceRegistration';
 import type { ScreenProps, TabRoutes } from './routes';
 import { useMatchNavigation } from './useMatchNavigation';
@@ -44,7 +47,10 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
     (sum, item) => sum + item.unreadCount,
     0,
   );
-  const badgeCounts: Partial<Record<keyof TabRoutes, number>> = { Home: unreadCount };
+  const badgeCounts: Partial<Record<keyof TabRoutes, number>> = {
+    Home: unreadCount,
+    Friends: useFriendRequestCount(),
+  };
 
   useEffect(() => startDeviceRegistration(session), [session]);
   useSearchRecovery();
@@ -68,6 +74,8 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   return (
     <Tab.Navigator screenOptions={({ route }) => getTabOptions(route.name)}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Friends" component={FriendsScreen} />
+      <Tab.Screen name="News" component={NewsScreen} />
       <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );

@@ -9,7 +9,7 @@ import type { Intent } from '../../domain/catalog';
 
 export type TabRoutes = {
   Home: undefined;
-  Friends: undefined;
+  Friends: { section: 'friends' | 'contacts' } | undefined;
   News: undefined;
   Me: undefined;
 };

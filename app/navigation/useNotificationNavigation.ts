@@ -14,7 +14,7 @@ export function useNotificationNavigation(navigation: RootNavigation): void {
     }
     dispatch(updateRuntime({ pressedNotification: null }));
     if (push.type === 'friend_request') {
-      navigation.popTo('Tabs', { screen: 'Friends' });
+      navigation.popTo('Tabs', { screen: 'Friends', params: { section: 'friends' } });
     } else {
       openConversation(navigation, push.conversation_id);
     }

@@ -11,6 +11,7 @@ import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { useDialogs } from '../../context/DialogContext';
+import { useFriendMenuActions } from '../../hooks/friends/useFriendMenuActions';
 import { useOperation } from '../../hooks/useOperation';
 import { useConversationScope } from './ConversationContext';
 
@@ -23,6 +24,7 @@ export function ConversationHeader({
   const navigation = useNavigation();
   const { showMenu, showConfirmation } = useDialogs();
   const { partner, isFriend, isWritable } = useConversationScope();
+  const friendActions = useFriendMenuActions(conversation);
   const endConversation = useOperation('endConversation');
   const openProfile = (): void =>
     navigation.navigate('Profile', { conversationId: conversation.id });
@@ -39,6 +41,7 @@ export function ConversationHeader({
 
   const actions: MenuAction[] = [
     { icon: 'person-outline', label: t('profile.title'), onPress: openProfile },
+    ...friendActions,
   ];
   if (isWritable) {
     actions.push({ icon: 'exit-outline', label: t('conversation.end'), onPress: confirmEnd });

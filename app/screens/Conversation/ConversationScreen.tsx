@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isWritableConversation, type Conversation } from '../../../domain/documents/conversation';
 import type { WithId } from '../../../domain/documents/withId';
 import { EmptyState } from '../../components/EmptyState';
+import { FriendshipBar } from '../../components/friends/FriendshipBar';
 import { Header } from '../../components/Header';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
@@ -31,6 +32,7 @@ function LoadedConversation({ conversation }: { conversation: WithId<Conversatio
   return (
     <ConversationContext value={scope}>
       <Screen header={<ConversationHeader conversation={conversation} />}>
+        <FriendshipBar conversation={conversation} />
         <ConversationMessages conversation={conversation} />
         <ConversationFooter isClosed={conversation.closed_at !== null} />
       </Screen>

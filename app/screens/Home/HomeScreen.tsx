@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { MINUTE_MS } from '../../../domain/time';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
+import { StreakRow } from '../../components/friends/StreakRow';
 import { TabHeader } from '../../components/Header';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactNode {
         ListHeaderComponent={
           <>
             <SearchPanel />
+            <StreakRow />
             {items && !isEmpty && (
               <AppText variant="heading" role="heading" style={styles.listTitle}>
                 {t('home.conversations')}

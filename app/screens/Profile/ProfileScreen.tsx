@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Conversation } from '../../../domain/documents/conversation';
 import type { WithId } from '../../../domain/documents/withId';
 import { EmptyState } from '../../components/EmptyState';
+import { ProfileFriendActions } from '../../components/friends/ProfileFriendActions';
 import { Header } from '../../components/Header';
 import { LoadingState } from '../../components/LoadingState';
 import { ProfileSummary } from '../../components/ProfileSummary';
@@ -33,6 +34,7 @@ function PartnerProfile({ conversation }: { conversation: WithId<Conversation> }
       ) : (
         <PartnerSummary partnerId={partner.id} />
       )}
+      <ProfileFriendActions conversation={conversation} />
     </>
   );
 }
