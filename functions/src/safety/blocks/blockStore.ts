@@ -1,5 +1,6 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { Block } from '../../../../domain/documents/block';
+import { DELETED_USER_ID } from '../../../../domain/documents/conversation';
 import { getCollection, type Collection, type Stored } from '../../core/collections';
 import type { ServerContext } from '../../core/context';
 
@@ -13,6 +14,15 @@ export function getBlockRef(
   blockedId: string,
 ): DocumentReference<Stored<Block>> {
   return getBlocks(context).doc(`${blockerId}_${blockedId}`);
+}
+
+/** A block against a deleted member is keyed by conversation, because their id must not remain. */
+export function getAnonymousBlockRef(
+  context: ServerContext,
+  blockerId: string,
+  conversationId: string,
+): DocumentReference<Stored<Block>> {
+  return getBlocks(context).doc(`${blockerId}_${DELETED_USER_ID}_${conversationId}`);
 }
 
 export async function isBlockedEitherWay(
