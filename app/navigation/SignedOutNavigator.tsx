@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useStoreSelector } from '../redux/hooks';
+import { LegalScreen } from '../screens/Legal/LegalScreen';
 import { SignInCodeScreen } from '../screens/SignIn/SignInCodeScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { SignUpRefusedScreen } from '../screens/SignUpRefused/SignUpRefusedScreen';
@@ -21,6 +22,7 @@ export function SignedOutNavigator(): ReactNode {
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
         <Stack.Screen name="SignUpRefused" component={SignUpRefusedScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -12,6 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { useDialogs } from '../../context/DialogContext';
 import { useFriendMenuActions } from '../../hooks/friends/useFriendMenuActions';
+import { useSafetyActions } from '../../hooks/safety/useSafetyActions';
 import { useOperation } from '../../hooks/useOperation';
 import { useConversationScope } from './ConversationContext';
 
@@ -25,6 +26,7 @@ export function ConversationHeader({
   const { showMenu, showConfirmation } = useDialogs();
   const { partner, isFriend, isWritable } = useConversationScope();
   const friendActions = useFriendMenuActions(conversation);
+  const { showBlockConfirmation, showReportSheet } = useSafetyActions(conversation.id, partner);
   const endConversation = useOperation('endConversation');
   const openProfile = (): void =>
     navigation.navigate('Profile', { conversationId: conversation.id });
@@ -46,6 +48,20 @@ export function ConversationHeader({
   if (isWritable) {
     actions.push({ icon: 'exit-outline', label: t('conversation.end'), onPress: confirmEnd });
   }
+  actions.push(
+    {
+      icon: 'ban-outline',
+      label: t('block.action'),
+      isDestructive: true,
+      onPress: showBlockConfirmation,
+    },
+    {
+      icon: 'flag-outline',
+      label: t('report.action'),
+      isDestructive: true,
+      onPress: showReportSheet,
+    },
+  );
 
   return (
     <Header

@@ -12,6 +12,13 @@ import { AppearanceSettings } from './AppearanceSettings';
 import { NotificationSettings } from './NotificationSettings';
 import { PreferenceSwitch } from './PreferenceSwitch';
 
+const LEGAL_ROWS = [
+  { page: 'safety', icon: 'shield-checkmark-outline' },
+  { page: 'privacy', icon: 'lock-closed-outline' },
+  { page: 'terms', icon: 'document-text-outline' },
+  { page: 'about', icon: 'information-circle-outline' },
+] as const;
+
 export function MeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,6 +40,15 @@ export function MeScreen(): ReactNode {
           onPress={() => navigation.navigate('EditTopics')}
         />
       </SettingsGroup>
+      {user.role === 'moderator' && (
+        <SettingsGroup>
+          <SettingsRow
+            icon="shield-half-outline"
+            label={t('moderation.title')}
+            onPress={() => navigation.navigate('ModerationQueue')}
+          />
+        </SettingsGroup>
+      )}
       <NotificationSettings />
       <SettingsGroup title={t('settings.privacy')}>
         <PreferenceSwitch
@@ -40,10 +56,37 @@ export function MeScreen(): ReactNode {
           icon="checkmark-done-outline"
           description={t('settings.shareActivityHint')}
         />
+        <SettingsRow
+          icon="call-outline"
+          label={t('phone.title')}
+          description={user.phone_region ? t('phone.statusOn') : t('phone.statusOff')}
+          onPress={() => navigation.navigate('PhoneNumber')}
+        />
+        <SettingsRow
+          icon="ban-outline"
+          label={t('blockedList.title')}
+          onPress={() => navigation.navigate('BlockedList')}
+        />
       </SettingsGroup>
       <AppearanceSettings />
+      <SettingsGroup title={t('common.appName')}>
+        {LEGAL_ROWS.map(({ page, icon }) => (
+          <SettingsRow
+            key={page}
+            icon={icon}
+            label={t(`legal.pages.${page}`)}
+            onPress={() => navigation.navigate('Legal', { page })}
+          />
+        ))}
+      </SettingsGroup>
       <SettingsGroup title={t('settings.account')}>
         <SettingsRow icon="log-out-outline" label={t('signOut.action')} onPress={signOut} />
+        <SettingsRow
+          isDestructive
+          icon="trash-outline"
+          label={t('deleteAccount.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </SettingsGroup>
     </Screen>
   );

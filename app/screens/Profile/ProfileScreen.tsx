@@ -8,9 +8,12 @@ import { Header } from '../../components/Header';
 import { LoadingState } from '../../components/LoadingState';
 import { ProfileSummary } from '../../components/ProfileSummary';
 import { Screen } from '../../components/Screen';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { SettingsRow } from '../../components/SettingsRow';
 import { useUser } from '../../hooks/account/useUser';
 import { useConversation } from '../../hooks/conversations/useConversation';
 import { usePartner } from '../../hooks/conversations/usePartner';
+import { useSafetyActions } from '../../hooks/safety/useSafetyActions';
 import { useOperationQuery } from '../../hooks/useOperation';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -27,6 +30,7 @@ function PartnerSummary({ partnerId }: { partnerId: string }): ReactNode {
 function PartnerProfile({ conversation }: { conversation: WithId<Conversation> }): ReactNode {
   const { t } = useTranslation();
   const partner = usePartner(conversation);
+  const { showBlockConfirmation, showReportSheet } = useSafetyActions(conversation.id, partner);
   return (
     <>
       {partner.id === null ? (
@@ -35,6 +39,20 @@ function PartnerProfile({ conversation }: { conversation: WithId<Conversation> }
         <PartnerSummary partnerId={partner.id} />
       )}
       <ProfileFriendActions conversation={conversation} />
+      <SettingsGroup>
+        <SettingsRow
+          isDestructive
+          icon="ban-outline"
+          label={t('block.action')}
+          onPress={showBlockConfirmation}
+        />
+        <SettingsRow
+          isDestructive
+          icon="flag-outline"
+          label={t('report.action')}
+          onPress={showReportSheet}
+        />
+      </SettingsGroup>
     </>
   );
 }
