@@ -4,6 +4,7 @@ import type { AppConfig, AppPorts, AppProviders } from '../ports';
 import type { FirebaseClient } from '../ports/firebase';
 import { addressBook } from './addressBook';
 import { appLifecycle } from './appLifecycle';
+import { createNativeCallPorts } from './calls/createNativeCallPorts';
 import { createAudioPlayer } from './createAudioPlayer';
 import { createAudioRecorder } from './createAudioRecorder';
 import { createNetworkMonitor } from './createNetworkMonitor';
@@ -42,6 +43,7 @@ export function createNativePorts({ config, firebase, providers }: NativePortOpt
     player: createAudioPlayer(),
     photoPicker,
     addressBook,
+    calls: createNativeCallPorts(),
     views: { DatePicker, WebView: PrivateWebView },
   };
 }

@@ -46,21 +46,38 @@ export interface DeviceCall extends CallPartner, AudioControls {
 }
 
 interface CallSliceState {
-  /** An ended call stays until the call screen has shown its cause. */
+  /** An ended call stays until the call screen, which shows why it ended, is closed. */
   current: DeviceCall | null;
+  isScreenFocused: boolean;
 }
 
-const initialState: CallSliceState = { current: null };
+const initialState: CallSliceState = { current: null, isScreenFocused: false };
+
+const ORDINARY_END_CAUSES: EndCause[] = ['hung_up', 'remote_ended', 'missed', 'answered_elsewhere'];
 
 const callSlice = createSlice({
   name: 'call',
   initialState,
   reducers: {
-    setCall: (_state, action: PayloadAction<DeviceCall>) => ({ current: action.payload }),
-    clearEndedCall: state => (state.current?.phase === 'ended' ? initialState : state),
+    setCall: (state, action: PayloadAction<DeviceCall>) => ({ ...state, current: action.payload }),
+    clearEndedCall: state =>
+      state.current?.phase === 'ended' ? { ...state, current: null } : state,
+    setCallScreenFocused: (state, action: PayloadAction<boolean>) => ({
+      ...state,
+      isScreenFocused: action.payload,
+    }),
   },
   extraReducers: builder => builder.addCase(clearMemberState, () => initialState),
 });
 
-export const { setCall, clearEndedCall } = callSlice.actions;
+export const { setCall, clearEndedCall, setCallScreenFocused } = callSlice.actions;
 export const callReducer = callSlice.reducer;
+
+export function selectLiveCall({ call }: { call: CallSliceState }): DeviceCall | null {
+  return call.current?.phase === 'ended' ? null : call.current;
+}
+
+/** True if the call ended in a way that the member must be told about, and may want to retry. */
+export function isUnsuccessfulCall({ endCause }: DeviceCall): boolean {
+  return endCause !== null && !ORDINARY_END_CAUSES.includes(endCause);
+}
