@@ -4,12 +4,14 @@ import { updateRuntime } from '../redux/slices/runtimeSlice';
 import { createAppStore, observeStore } from '../redux/store';
 import { createApiClient } from './api';
 import { runDetached } from './async';
+import { startCallController, type CallController } from './calls/callController';
 import type { AppContext } from './serviceContext';
 import { startNotifications } from './notifications/startNotifications';
 import { createSessionManager, type SessionManager } from './session/sessionManager';
 
 export interface AppServices extends AppContext {
   sessions: SessionManager;
+  calls: CallController;
 }
 
 function applyLocale({ i18n, ports, store }: AppContext): void {
@@ -39,5 +41,5 @@ export function startAppServices(ports: ServicePorts): AppServices {
 
   const sessions = createSessionManager(context);
   startNotifications(context, sessions);
-  return { ...context, sessions };
+  return { ...context, sessions, calls: startCallController(context, sessions) };
 }
