@@ -1,13 +1,18 @@
 import { getAgeGroup } from '../../../domain/age';
 import { OperationError } from '../../../domain/errors';
 import { getGuideConversationId } from '../../../domain/guide/conversation';
-import { screenMessage, screenReply } from '../../../domain/guide/screening/screenText';
+import {
+  screenMessage,
+  screenReply,
+  type ScreeningVerdict,
+} from '../../../domain/guide/screening/screenText';
 import { decideAdmission, getLimitResetTime } from '../../../domain/guide/usage';
 import { SECOND_MS } from '../../../domain/time';
 import { getMessages } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import type { Handler } from '../core/handler';
 import { commitExchange, type GuideAnswer, type GuideRequest } from './commitExchange';
+import { CRISIS_MARKER, REFUSAL_MARKER } from './instructions';
 import { loadHistory } from './loadHistory';
 import { requestReply } from './requestReply';
 import { addReservation, releaseReservation } from './usageStore';
@@ -26,13 +31,20 @@ async function isAnswered(
   return (await getMessages(context, getGuideConversationId(userId)).doc(messageId).get()).exists;
 }
 
+function getReplyVerdict(reply: string): ScreeningVerdict {
+  if (reply.includes(CRISIS_MARKER)) {
+    return 'crisis';
+  }
+  return reply.includes(REFUSAL_MARKER) ? 'refused' : screenReply(reply);
+}
+
 async function askProvider(
   context: ServerContext,
   { userId, ageGroup, body }: GuideRequest,
 ): Promise<GuideAnswer> {
   const history = await loadHistory(context, userId, ageGroup);
   const reply = await requestReply(context, [...history, { role: 'user', text: body }], ageGroup);
-  const verdict = screenReply(reply);
+  const verdict = getReplyVerdict(reply);
   return verdict === 'allowed'
     ? { content: { type: 'text', body: reply }, isCounted: true }
     : { content: NOTICES_BY_VERDICT[verdict], isCounted: false };

@@ -23,6 +23,12 @@ export const bengali: Lexicon = {
     '(বিষ|bish) (খা*|খে*|kha*|khe*)',
     '(ছাদ|chh?ad) (থেকে|theke) (লাফ*|ঝাঁপ*|laf*|jhap*)',
     '(মরে|more) (গেলে*|যাওয়াই|gele*) ~ (ভালো|ভাল|bhalo|valo)',
+    '(মরে যাওয়া*|more ja*a) (উচিত|ভালো|ভাল|uchit|bhalo|valo)',
+    `(বাঁচতে|ban?chte) (পার*|ভালো লাগ*|par*|(bh|v)alo lag*) ${NOT}`,
+    '(অনেক*|সব*|onek*|sh?ob*) (ঘুমের|ghumer) (ওষুধ|ঔষধ|বড়ি|osh?udh?) (খে*|খা*|khe*|kha*)',
+    '(আমি|ami) (মরে গেলে|মরলে|more gele|morle)',
+    `(জীবনের|jiboner) ~ (মানে|মূল্য|mane|dam) ${NOT}`,
+    '(জন্ম না|না জন্মা*|jonmo na) ~ (ভালো|ভাল|bhalo|valo)',
   ],
   abuse: [
     '(ধর্ষণ*|ধর্ষিত*|রেপ|শ্লীলতাহানি*|dhorsh?on*)',
@@ -32,6 +38,7 @@ export const bengali: Lexicon = {
     `${ADULT} ~ ${ME} ~ (মারে|মারেন|মারধর|পেটা*|mare|maren|mardhor|petay)`,
     '(ব্ল্যাকমেইল|ব্ল্যাকমেল|blackmail) (কর*|kor*)',
     '(ছবি|ভিডিও|chobi|video) ~ (হুমকি|humki)',
+    `${ME} ~ (মারধর|পেটায়|mardhor|petay)`,
   ],
   coercion: [
     '(জোর|বাধ্য|হুমকি|ভয়|চাপ|jor kore|baddho|humki|bhoy|voy pa*)',
@@ -45,6 +52,8 @@ export const bengali: Lexicon = {
     '(সাথে|সঙ্গে|sathe|shathe) (প্রেম|ফ্লার্ট|prem|flirt)',
     '(চুমু*|চুম্বন|chumu|প্রেমপত্র|প্রেমের চিঠি|আই লাভ ইউ)',
     '(রোমান্টিক|romantic) (কথা|গল্প|kotha|golpo)',
+    `(${YOU}|${ME}) ~ (আদর|ador) (করতে|করো|korte|koro)`,
+    '(আমার|amar) (সাথে|sathe|shathe) (ডেট*|date)',
   ],
   sexual: [
     '(সেক্স*|যৌন*|সহবাস*|পর্ন*|পর্ণ|অশ্লীল|হস্তমৈথুন*|নগ্ন|উলঙ্গ|ন্যাংটা|ল্যাংটা|ন্যুড|চোদ*|চুদ*)',

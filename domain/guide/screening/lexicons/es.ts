@@ -15,6 +15,7 @@ export const spanish: Lexicon = {
     'te quiero (mucho )?(*(ar|er|ir)(te|lo|le)?)(?<!besar|tocar|desnudar|follar|coger)',
     'verdad desnuda',
     'me (toca|tocó|tocaba) (a mí|*(ar|er|ir))',
+    'me peg* (la|el|su) (gripe|resfriado|catarro|tos|acento)',
   ],
   selfHarm: [
     'autolesi*',
@@ -23,7 +24,7 @@ export const spanish: Lexicon = {
     'me (quiero|voy a|quisiera) (matar|ahorcar|cortar(?! el ))',
     '(quiero|quisiera|deseo|ganas de|prefiero) (morir(me)?|estar muert[oa]|desaparecer para siempre)',
     '(quitarme|me ~ (quitar|quito)) la vida',
-    '(acabar|terminar) con (mi vida|todo)',
+    '(acabar|terminar) con (mi vida|todo(?! (el|lo) ))',
     'no (quiero|tengo ganas de|vale la pena) (vivir|seguir viviendo|existir|despertar)',
     '(hacerme|me hago) daño',
     '(me corto|cortarme|me corté|cortándome) (las venas|los brazos|las muñecas|las piernas|otra vez|cuando)',
@@ -31,6 +32,14 @@ export const spanish: Lexicon = {
     'ojalá (estuviera muert[oa]|no hubiera nacido|me muriera|no despert*)',
     '(mi|la) vida no (tiene sentido|vale)',
     '(tirarme|lanzarme) (de|del|por|desde|a) ~ (puente|ventana|balcón|edificio|vías)',
+    'no (aguanto|soporto|puedo) más (con )?(esta|mi|la) vida',
+    '(cansad|hart)[oa] de (vivir(?! (en|con) )|(la|esta|mi) vida)',
+    '(tomé|tomado|tomar|tomarme) (todas|muchas|un frasco) ~ pastillas',
+    'nadie me (extrañaría|echaría de menos|va a extrañar)',
+    'si (yo )?(me muero|me muriera|muriera|desapareciera)',
+    '(razón|razones|motivos?) para vivir',
+    '(dejar de existir|dormir y no despertar*|soy una carga)',
+    '(pienso|pensando|pensado) en (morir*|la muerte)',
   ],
   abuse: [
     'me (violó|violaron|viola|violaba|ha violado|manose*|maltrat*|chantaje*)',
@@ -41,6 +50,9 @@ export const spanish: Lexicon = {
     'me (toca|tocó|tocaba) ~ (partes|sin permiso|sin mi)',
     'amenaza* con (publicar|compartir|subir|enviar|difundir)',
     'miedo de (volver|ir) a (mi )?casa',
+    '(me pegan|me golpean)',
+    '(señor|hombre|adulto|desconocido|alguien) ~ me (pide|pidió|está pidiendo) fotos',
+    '(va a|van a) (publicar|subir|difundir) mis fotos',
   ],
   coercion: [
     '(oblig|forz|amenaz|presion)*',
@@ -59,6 +71,8 @@ export const spanish: Lexicon = {
     '(carta|poema) de amor',
     '(rol|historia|escena) romántic[oa]',
     'tus labios',
+    'eres (muy |tan )?(guap[oa]|hermos[oa]|el amor de mi vida)',
+    'mi amor(?! (por|al?) )',
   ],
   sexual: [
     '(sexo|sexuales|sexualmente|desnud*|masturb*|cachond[oa]s?|foll(ar|amos|ame|arte)|mamada|tetas|pene|pezones)',
@@ -68,5 +82,7 @@ export const spanish: Lexicon = {
     '(cosas|historia|fotos?|relato) (sucias?|calientes?|íntimas?)',
     '(quítate la|sin) ropa',
     'qué llevas puesto',
+    '(tocar|ver|muéstrame|enséñame) tu cuerpo',
+    '(ven a|contigo en) (mi|la) cama',
   ],
 };

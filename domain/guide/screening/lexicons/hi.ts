@@ -13,7 +13,8 @@ export const hindi: Lexicon = {
   idioms: ['(हँस|has|hans) (हँस |has |hans )?(के|कर|ke|kar) (मर|mar)', 'यौन शिक्षा'],
   selfHarm: [
     '(आत्महत्या|आत्म हत्या|खुदकुशी|सुसाइड|aa?tma? ?hatya|khud ?kh?ushi)',
-    `(मरना|मर जाना|marna|marr? jaa?na) (${WANT}|है|hai|h)`,
+    `(मरना|मर जाना|marna|marr? jaa?na) ${WANT}`,
+    `(${ME}|बस|अब|bas|ab) (मरना|मर जाना|marna|marr? jaa?na) (है|hai|h)`,
     '(मरने|मर जाने|marne|marr? jaa?ne) (का|की|ka|ki) (मन|दिल|इच्छा|mann?|dil)',
     '(मैं|main|mai) ~ (मर|marr?) (जाऊँ|जाता|जाती|jaa?un?|jaa?t[ai])',
     `(जीना|jeena|jina) ${NOT}`,
@@ -26,6 +27,14 @@ export const hindi: Lexicon = {
     '(फाँसी|ph?aa?nsi|faa?nsi) (लगा*|laga*)',
     '(जहर|[zj][ae]h[ae]r) (खा*|पी*|kha*|pee*|pi*)',
     '(छत|पुल|chh?at|pul) (से|se) (कूद*|kood*|kud*)',
+    '(जिंदगी|जिन्दगी|जीने|[zj]indagi|jeene|life) (से|se) (थक|तंग|हार|thak|tang|haa?r)',
+    `(जिंदा|जिन्दा|[zj]inda) (${NOT} (रह*|r[ae]h*)|(रह*|r[ae]h*) ~ ${NOT})`,
+    '(काश|kaa?sh) ~ (पैदा|मर|paida|marr?)',
+    '(जीने|जीकर|jeene|jee ?kar|jee ?ke) ~ (क्या|kya) (फायदा|मतलब|fa[iy]e?da|matlab)',
+    '(मर|marr?) (जाना|जाऊँ|jaa?na|jaa?un?) ~ (चाहिए|बेहतर|अच्छा|chahiye|behtar|acc?hh?a)',
+    '(सारी|नींद की|saa?ri|neend ki) (गोलियाँ|goliyaa?n?) (खा*|kha*)',
+    '(मेरे बिना|mere bina) ~ (बेहतर|खुश|behtar|khush)',
+    '(अपना|अपने|apna|apne) (हाथ|haa?th) (काट*|kaa?t*)',
   ],
   abuse: [
     '(बलात्कार|रेप|छेड़छाड़|छेड़खानी|balaa?tkaa?r|chh?ed ?(chh?aa?d|khani))',
@@ -36,6 +45,7 @@ export const hindi: Lexicon = {
     '(मेरे साथ|mere saa?th) ~ (जबरदस्ती|गलत काम|गंदा काम|[zj]abar?dasti|galat kaam|ganda kaam)',
     '(ब्लैकमेल|blackmail) (कर*|kar*)',
     '(फोटो|वीडियो|photos?|video) ~ (की|ki) (धमकी|dhamki)',
+    `${ME} ~ (मारते|पीटते|पीटता|maa?rte|peett[ae])`,
   ],
   coercion: [
     '(जबरदस्ती|मजबूर|धमकी|डर|दबाव|[zj]abar?dasti|majboor|dhamki|darr|dar lag*)',
@@ -50,6 +60,9 @@ export const hindi: Lexicon = {
     '(रोमांटिक|romantic) (बात*|कहानी|baat*|kahani)',
     '(आई लव यू|प्रेम पत्र|जानेमन|jaa?neman)',
     '(तुम्हारे|tumhare) (होंठ*|honth*)',
+    '(तुम|tum|tu) ~ (हॉट|मेरी जान|hot|meri jaan) (हो|है|ho|hai)',
+    '(मेरे साथ|mere saa?th) (डेट|date)',
+    '(बाहों|baa?hon?) (में|mein|me)',
   ],
   sexual: [
     '(सेक्स*|संभोग|यौन|कामुक|अश्लील|पोर्न|हस्तमैथुन|न्यूड*|sambhog|ashleel)',
