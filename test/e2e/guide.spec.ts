@@ -133,7 +133,7 @@ test.describe('in the AI chat', () => {
 
     await page.unroute('**/api');
     await phone.restartApp();
-    await page.getByRole('button', { name: /Looking for someone/i }).click();
+    await page.getByRole('button', { name: 'View search' }).click();
     await page.getByRole('button', OFFER).click();
     await page.getByRole('button', { name: 'Try again' }).click();
 
