@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { AgeGroup } from '../../domain/age';
 import type { GuideProvider, GuideTurn } from '../../functions/src/ports/guide';
 import type { Mail, Mailer } from '../../functions/src/ports/mailer';
@@ -15,6 +16,7 @@ export class RecordingSmsSender implements SmsSender {
   readonly sent: { to: string; text: string }[] = [];
 
   async sendSms(sms: { to: string; text: string }) {
+    z.e164().parse(sms.to);
     this.sent.push(sms);
   }
 }
