@@ -20,6 +20,7 @@ const ESM_PACKAGES = [
 // Packages whose "react-native" entry point is untranspiled.
 const REACT_NATIVE_PACKAGES = [
   '@?react-native[^/]*',
+  '@?firebase',
   '@dr.pogodin',
   '@gorhom',
   '@notifee',

@@ -11,6 +11,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'relay', testDir: 'test/relay' },
     { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
   ],
   use: {

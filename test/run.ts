@@ -1,9 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { CACHE_DIRECTORY } from '../dev/launcher/paths';
+import { findUnindexedQueries } from '../dev/indexes/queryLog';
 import { SetupError } from '../dev/launcher/prerequisites';
-import { registerCleanup, runPackageBinary, runScript } from '../dev/launcher/runScript';
+import { runPackageBinary, runScript } from '../dev/launcher/runScript';
 import { startEmulators } from '../dev/launcher/startEmulators';
+import indexDefinitions from '../firestore.indexes.json';
+import { createRunDirectory } from './support/runDirectory';
 
 interface Suite {
   /** "database" is the Auth and Firestore emulators. "browser" adds Functions and the preview. */
@@ -30,11 +32,12 @@ const SUITES: Record<string, Suite> = {
 
 const DEFAULT_SUITE_NAMES = Object.keys(SUITES).filter(name => name !== 'screenshots');
 
-function createRunDirectory() {
-  fs.mkdirSync(CACHE_DIRECTORY, { recursive: true });
-  const runDirectory = fs.mkdtempSync(path.join(CACHE_DIRECTORY, 'test-run-'));
-  registerCleanup(() => fs.rmSync(runDirectory, { recursive: true, force: true }));
-  return runDirectory;
+/** The emulator serves every query, but production Firestore refuses one that has no index. */
+function checkIndexes(queryLogFile: string) {
+  const { queryCount, descriptions } = findUnindexedQueries(queryLogFile, indexDefinitions);
+  console.log(`Checked ${queryCount} distinct queries against firestore.indexes.json`);
+  descriptions.forEach(description => console.error(`No index for ${description}`));
+  return descriptions.length === 0;
 }
 
 runScript(async () => {
@@ -45,6 +48,10 @@ runScript(async () => {
   const suiteNames = requestedName ? [requestedName] : DEFAULT_SUITE_NAMES;
   const requirements = suiteNames.map(name => SUITES[name].requires);
   const runDirectory = createRunDirectory();
+  const queryLogFile = path.join(runDirectory, 'queries.jsonl');
+  process.env.PORCHLIGHT_QUERY_LOG = queryLogFile;
+  // A test run is too short for the JVM's optimising compiler to repay its CPU time.
+  process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
   if (requirements.includes('browser')) {
     console.log('Building the app and starting the Firebase emulators');
@@ -61,6 +68,9 @@ runScript(async () => {
     if ((await SUITES[name].run(args)) !== 0) {
       failedNames.push(name);
     }
+  }
+  if (fs.existsSync(queryLogFile) && !checkIndexes(queryLogFile)) {
+    failedNames.push('indexes');
   }
   if (failedNames.length > 0) {
     console.error(`Failed: ${failedNames.join(', ')}`);

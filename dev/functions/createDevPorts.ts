@@ -1,6 +1,7 @@
 import type { ServerPorts } from '../../functions/src/ports';
 import { getOrigin } from '../addresses';
 import { createLocalFetchFeed } from '../news/createLocalFetchFeed';
+import { createDevIceProvider } from '../standIns/createDevIceProvider';
 import { createDiskMediaStorage, type DiskMediaStorage } from '../standIns/diskMediaStorage';
 import { fixedTextGuide } from '../standIns/fixedTextGuide';
 import { createInboxMailer, createInboxSmsSender } from '../standIns/inbox';
@@ -27,7 +28,7 @@ export function createDevPorts(): DevPorts {
     pushSender: createRelayPushSender(origin),
     mediaStorage: createDiskMediaStorage(dataDirectory, origin),
     guide: fixedTextGuide,
-    iceProvider: { createIceSettings: () => ({ iceServers: [], iceTransportPolicy: 'all' }) },
+    iceProvider: createDevIceProvider(),
     fetchFeed: liveNews === 'true' ? fetch : createLocalFetchFeed(origin),
   };
 }

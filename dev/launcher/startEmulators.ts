@@ -51,6 +51,24 @@ function buildCliArguments({ withFunctions, dataDirectory }: EmulatorOptions): s
   ];
 }
 
+/** Asks the emulator hub, whose address is in `readyFile`. Returns null if it is not running. */
+async function findFirestorePid(readyFile: string): Promise<number | null> {
+  try {
+    const response = await fetch(`http://${fs.readFileSync(readyFile, 'utf8')}/emulators`);
+    return (await response.json()).firestore.pid;
+  } catch {
+    return null;
+  }
+}
+
+function killIfRunning(pid: number): void {
+  try {
+    process.kill(pid, 'SIGKILL');
+  } catch {
+    // The process has already exited.
+  }
+}
+
 /**
  * Starts the emulators and points the admin SDK of this process and its children at them. Call it
  * inside runScript, which stops them.
@@ -83,8 +101,13 @@ export async function startEmulators(options: EmulatorOptions = {}): Promise<voi
   });
   const exit = once(cli, 'exit');
   registerCleanup(async () => {
+    const firestorePid = await findFirestorePid(readyFile);
     cli.stdin?.end();
     await exit;
+    // The CLI waits only a few seconds for the Java process, and leaves a busy one running.
+    if (firestorePid) {
+      killIfRunning(firestorePid);
+    }
     fs.rmSync(tempDirectory, { recursive: true, force: true });
   });
 

@@ -3,6 +3,7 @@ import { getOrCreateUserId } from '../../functions/src/accounts/identities';
 import { executeOperation } from '../../functions/src/api/executeOperation';
 import { getUsers } from '../../functions/src/core/collections';
 import type { ServerContext } from '../../functions/src/core/context';
+import { registerPhoneNumber } from '../../functions/src/friends/contactMatchStore';
 import { HOST } from '../addresses';
 import { getBirthdateForAge } from './getBirthdateForAge';
 import { TEST_LOGINS, type TestLogin } from './testLogins';
@@ -31,6 +32,7 @@ async function seedMember(context: ServerContext, login: TestLogin): Promise<voi
     interests: login.interests,
     languages: login.languages ?? null,
   });
+  await registerPhoneNumber(context, userId, login.phoneNumber, 'US');
   if (login.isModerator) {
     await userRef.update({ role: 'moderator' });
   }

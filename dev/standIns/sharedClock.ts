@@ -4,7 +4,8 @@ import { systemClock, type Clock } from '../../domain/time';
 
 export interface SharedClock extends Clock {
   getOffset(): number;
-  setOffset(offsetMs: number): void;
+  advance(durationMs: number): void;
+  resetOffset(): void;
 }
 
 /** The system time plus an offset. The offset is in a file, so every server process sees it. */
@@ -15,14 +16,17 @@ export function createSharedClock(dataDirectory: string): SharedClock {
     return fs.existsSync(offsetFile) ? Number(fs.readFileSync(offsetFile, 'utf8')) : 0;
   }
 
+  // A rename is atomic, so no process reads a partly written file.
+  function setOffset(offsetMs: number): void {
+    fs.writeFileSync(`${offsetFile}.tmp`, String(offsetMs));
+    fs.renameSync(`${offsetFile}.tmp`, offsetFile);
+  }
+
   return {
     now: () => Date.now() + getOffset(),
     setTimer: systemClock.setTimer,
     getOffset,
-    setOffset(offsetMs) {
-      // A rename is atomic, so no process reads a partly written file.
-      fs.writeFileSync(`${offsetFile}.tmp`, String(offsetMs));
-      fs.renameSync(`${offsetFile}.tmp`, offsetFile);
-    },
+    advance: durationMs => setOffset(getOffset() + durationMs),
+    resetOffset: () => setOffset(0),
   };
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { terminate, type Firestore } from 'firebase/firestore';
+import { createQueryLogger, observeRequests } from '../../dev/indexes/queryLog';
 import type { ServerContext } from '../../functions/src/core/context';
 import type { ServerPorts } from '../../functions/src/ports';
 import { createClientFirestore, type SignInProvider } from './clientFirestore';
@@ -35,7 +37,7 @@ function createTestPorts() {
 }
 
 /** Returns a ServerContext on a new, empty emulator project. The caller must close it. */
-export function createTestServer() {
+export function createTestServer(querySource = 'test server') {
   if (!process.env.FIRESTORE_EMULATOR_HOST) {
     throw new Error('FIRESTORE_EMULATOR_HOST is not set. Run this test through test/run.ts.');
   }
@@ -43,6 +45,7 @@ export function createTestServer() {
   const app = initializeApp({ projectId }, projectId);
   const clients: Firestore[] = [];
   const context = { ...createTestPorts(), db: getFirestore(app), auth: getAuth(app) };
+  observeRequests(context.db, createQueryLogger(querySource));
 
   return Object.assign(context satisfies ServerContext, {
     ...createServerActions(context),
@@ -66,7 +69,7 @@ export type TestServer = ReturnType<typeof createTestServer>;
 
 /** One server for a Jest file. Each test gets new ports and a new clock; documents remain. */
 export function setUpTestServer(): TestServer {
-  const server = createTestServer();
+  const server = createTestServer(path.basename(expect.getState().testPath!));
   afterEach(() => {
     Object.assign(server, createTestPorts());
   });

@@ -5,6 +5,7 @@ import { getOrigin } from '../../addresses';
 import { DEV_APP_CONFIG } from '../../appSettings';
 import { createHttpMediaStore } from '../../standIns/httpMediaStore';
 import { createRelayPushGateway } from '../../standIns/relayPush';
+import { createBrowserCallPorts } from '../calls/createBrowserCallPorts';
 import type { DeviceStore } from '../device/deviceStore';
 import type { LaunchOptions } from '../device/phoneUrl';
 import { createStore, observeField } from '../device/store';
@@ -57,6 +58,7 @@ export function createBrowserPorts(
     player: createAudioPlayer(),
     photoPicker: createPhotoPicker(files),
     addressBook: createAddressBook(device),
+    calls: createBrowserCallPorts(device),
     pushGateway: createRelayPushGateway(getOrigin('standIns'), pushStorage, network),
     createMediaStore: createHttpMediaStore,
     views: { DatePicker, WebView },

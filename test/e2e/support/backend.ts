@@ -1,5 +1,6 @@
 import { getOrigin } from '../../../dev/addresses';
 import { createDevContext } from '../../../dev/functions/createDevContext';
+import { createQueryLogger, observeRequests } from '../../../dev/indexes/queryLog';
 import { fetchInbox, fetchLatestCode } from '../../../dev/standIns/inbox';
 import { createServerActions } from '../../support/serverActions';
 
@@ -9,6 +10,7 @@ const GLOBAL_COLLECTIONS = ['match_requests', 'match_leases', 'rate_limits'];
 /** Returns a ServerContext on the same database, stand-ins and clock as the emulated functions. */
 export function connectToBackend() {
   const context = createDevContext();
+  observeRequests(context.db, createQueryLogger('browser test'));
   const origin = getOrigin('standIns');
   return {
     ...context,
@@ -21,12 +23,10 @@ export function connectToBackend() {
     /** Returns the newest code sent to `recipient`. Call it once the screen asks for the code. */
     readCode: (recipient: string) => fetchLatestCode(origin, recipient),
 
-    advanceClock(durationMs: number) {
-      context.clock.setOffset(context.clock.getOffset() + durationMs);
-    },
+    advanceClock: context.clock.advance,
 
     async resetGlobalState() {
-      context.clock.setOffset(0);
+      context.clock.resetOffset();
       for (const path of GLOBAL_COLLECTIONS) {
         await context.db.recursiveDelete(context.db.collection(path));
       }

@@ -3,6 +3,7 @@ import type { DeviceContact } from '../../../app/ports/addressBook';
 import type { DeviceState } from '../../../dev/browser/device/deviceStore';
 import { connectToBackend, type Backend } from './backend';
 import { ConsoleErrors } from './consoleErrors';
+import { logBrowserQueries } from './logBrowserQueries';
 import { Phone } from './phone';
 
 interface PhoneOptions {
@@ -88,6 +89,7 @@ export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
       });
       contexts.push(context);
       consoleErrors.watchContext(context);
+      logBrowserQueries(context);
 
       const phone = new Phone(await context.newPage());
       const customToken =
