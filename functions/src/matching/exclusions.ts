@@ -1,12 +1,13 @@
 import { FieldValue, Filter } from 'firebase-admin/firestore';
 import { REMATCH_COOLDOWN_MS } from '../../../domain/limits';
-import { getCollection, getConversations, getTimestamp, getUsers } from '../core/collections';
+import { getConversations, getTimestamp, getUsers } from '../core/collections';
 import { retryOnConflict, tryWrite } from '../core/conflicts';
 import type { ServerContext } from '../core/context';
+import { getBlocks } from '../safety/blocks/blockStore';
 import { getQueuedRequests } from './requestStore';
 
 async function loadBlockedIds(context: ServerContext, userId: string): Promise<string[]> {
-  const { docs } = await getCollection<{ blocked_id: string }>(context, 'blocks')
+  const { docs } = await getBlocks(context)
     .where('blocker_id', '==', userId)
     .select('blocked_id')
     .get();

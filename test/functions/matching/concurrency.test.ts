@@ -1,4 +1,3 @@
-import { systemClock } from '../../../domain/time';
 import { getUsers } from '../../../functions/src/core/collections';
 import { cancelRunningSearch } from '../../../functions/src/matching/cancelRunningSearch';
 import { excludePairFromMatching } from '../../../functions/src/matching/exclusions';
@@ -125,17 +124,17 @@ test(
   '200 simultaneous searches with racing cancels match nobody twice and strand no pair',
   async () => {
     const members = await createMembers(server, 200);
-    // Timers are real but the time is constant, so a slow machine never reaches a time limit.
-    const ports = { clock: { ...systemClock, now: server.clock.now } };
+    // The lease holder's only timer is the gather delay, which ends as its scan starts.
+    const firstScanStart = server.clock.waitForTimer();
 
-    await Promise.all(
-      members.map(async (member, index) => {
-        await server.call(member.id, 'startSearch', { intent: 'company' }, { ports });
-        if (index % 4 === 0) {
-          await server.call(member.id, 'cancelSearch');
-        }
-      }),
-    );
+    const searches = members.map(async (member, index) => {
+      await server.call(member.id, 'startSearch', { intent: 'company' });
+      if (index % 4 === 0) {
+        await firstScanStart;
+        await server.call(member.id, 'cancelSearch');
+      }
+    });
+    await server.clock.advanceUntilSettled(Promise.all(searches));
 
     const requests = await Promise.all(members.map(member => readRequest(server, member)));
     const membershipsInRequests = requests
