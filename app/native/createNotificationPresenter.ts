@@ -1,6 +1,7 @@
 import notifee, { AndroidImportance, EventType, type Event } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { NotificationPresenter } from '../ports/notifications';
+import { lightColors } from '../theme/colors';
 
 /** On Android, notifee parses the title and body as HTML, and both can contain a display name. */
 function escapeText(text: string): string {
@@ -41,6 +42,7 @@ export function createNotificationPresenter(): NotificationPresenter {
           ...alertOptions,
           channelId: channel.id,
           smallIcon: 'ic_notification',
+          color: lightColors.primaryFill,
           showTimestamp: true,
           // Without a pressAction, a press does not open the app.
           pressAction: { id: 'default' },
