@@ -6,7 +6,6 @@ import type { NewsSection } from '../../../domain/documents/news';
 import { ManualClock } from '../../../test/support/manualClock';
 import { AppearanceProvider } from '../../context/AppearanceContext';
 import { createI18n } from '../../i18n/config';
-import { foregroundChanged } from '../../redux/slices/runtimeSlice';
 import { createAppStore } from '../../redux/store';
 import { fetchNewsSections } from '../../services/news/fetchNewsSections';
 import { NewsScreen } from './NewsScreen';
@@ -45,8 +44,6 @@ function buildSections(title: string): NewsSection[] {
 }
 
 async function renderNewsScreen() {
-  const store = createAppStore();
-  store.dispatch(foregroundChanged(true));
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: { retry: false, gcTime: Infinity },
@@ -54,7 +51,7 @@ async function renderNewsScreen() {
     },
   });
   await render(
-    <Provider store={store}>
+    <Provider store={createAppStore()}>
       <I18nextProvider i18n={createI18n()}>
         <QueryClientProvider client={queryClient}>
           <AppearanceProvider languageTags={['en-US']}>
