@@ -57,7 +57,7 @@ export function ArticleRow({ article, isFirst, nowMs }: ArticleRowProps): ReactN
 
 const useStyles = createThemedStyles(colors => ({
   row: { gap: 6, paddingHorizontal: 16, paddingVertical: 12 },
-  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+  divider: { borderTopWidth: 2, borderTopColor: colors.surface },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
