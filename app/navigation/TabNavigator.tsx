@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, type IconName } from '../components/Icon';
 import { useAppearance } from '../context/AppearanceContext';
 import { useSession } from '../context/ServicesContext';
+import { useRingingCall } from '../hooks/calls/useRingingCall';
 import { useConversationList } from '../hooks/conversations/useConversationList';
 import { useFriendRequestCount } from '../hooks/friends/useFriendships';
 import { useSearchRecovery } from '../hooks/matching/useSearchRecovery';
@@ -16,6 +17,7 @@ import { MeScreen } from '../screens/Me/MeScreen';
 import { NewsScreen } from '../screens/News/NewsScreen';
 import { startDeviceRegistration } from '../services/notifications/deviceRegistration';
 import type { ScreenProps, TabRoutes } from './routes';
+import { useCallNavigation } from './useCallNavigation';
 import { useMatchNavigation } from './useMatchNavigation';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
@@ -56,6 +58,8 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   useSearchRecovery();
   useMatchNavigation(navigation);
   useNotificationNavigation(navigation);
+  useCallNavigation(navigation);
+  useRingingCall();
 
   function getTabOptions(name: keyof TabRoutes): BottomTabNavigationOptions {
     const title = t(`tabs.${name}`);

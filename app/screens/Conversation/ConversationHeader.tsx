@@ -6,6 +6,7 @@ import type { Conversation } from '../../../domain/documents/conversation';
 import type { WithId } from '../../../domain/documents/withId';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
+import { CallButton } from '../../components/calls/CallButton';
 import type { MenuAction } from '../../components/dialogs/MenuDialog';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -78,6 +79,7 @@ export function ConversationHeader({
         </Touchable>
       }
     >
+      {isFriend && isWritable && <CallButton conversationId={conversation.id} partner={partner} />}
       <IconButton
         icon="ellipsis-vertical"
         color="text"
