@@ -50,7 +50,7 @@ export function CallScreen({ navigation }: ScreenProps<'Call'>): ReactNode {
   );
 
   return (
-    <View style={styles.screen}>
+    <View testID="call-screen" style={styles.screen}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <SafeAreaView style={styles.fill}>
         <ScrollView contentContainerStyle={styles.content}>

@@ -96,7 +96,9 @@ export function startHeartbeat(
 
 function getEndCause(call: CallMachine, document: Call): EndCause | null {
   const isCaller = document.caller_id === call.session.userId;
-  if (document.answered_at !== null && call.getState().phase === 'incoming') {
+  const { phase, connectedAt } = call.getState();
+  const failureCause = connectedAt === null ? 'connection_failed' : 'connection_lost';
+  if (document.answered_at !== null && phase === 'incoming') {
     return 'answered_elsewhere';
   }
   switch (document.state) {
@@ -108,7 +110,7 @@ function getEndCause(call: CallMachine, document: Call): EndCause | null {
     case 'declined':
       return isCaller ? 'declined' : 'remote_ended';
     case 'ended':
-      return document.end_reason === 'connection_lost' ? 'connection_lost' : 'remote_ended';
+      return document.end_reason === 'connection_lost' ? failureCause : 'remote_ended';
   }
 }
 

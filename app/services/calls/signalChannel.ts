@@ -1,7 +1,6 @@
 import { addDoc, collection, orderBy, query, serverTimestamp } from 'firebase/firestore';
 import { getSignalsPath, type CallSignal } from '../../../domain/documents/call';
 import type { Unsubscribe } from '../../ports/subscription';
-import { runDetached } from '../async';
 import { watchQuery, type Observer } from '../queries/snapshots';
 import type { SessionContext } from '../serviceContext';
 
@@ -26,7 +25,8 @@ export function createSignalChannel(
     sendSignal(signal) {
       const fields = { sender_id: userId, sequence: sentCount, created_at: serverTimestamp() };
       sentCount += 1;
-      runDetached('sendSignal', addDoc(signals, { ...signal, ...fields }));
+      // The rules deny a signal only after the call has ended, which watchCallDocument reports.
+      addDoc(signals, { ...signal, ...fields }).catch(() => undefined);
     },
     watchSignals: observer =>
       watchQuery<CallSignal>(query(signals, orderBy('sequence')), {
