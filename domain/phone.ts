@@ -7,6 +7,9 @@ import { collapseWhitespace, removeInvisibleCharacters, toAsciiDigits } from './
 // The longest input that libphonenumber-js parses.
 const TYPED_MAX_LENGTH = 250;
 
+// The keys that a phone dials after a pause (",") or a wait (";"), such as a menu choice or a PIN.
+const DIALLING_SUFFIX = /(\d) ?[,;][\d ,;*#]*$/;
+
 // Mexico retired its mobile (1, 044, 045) and long-distance (01) prefixes in 2019.
 const RETIRED_MEXICAN_PREFIX = /^\+52(?:0?1|04[45])(?=\d{10}$)/;
 
@@ -25,7 +28,7 @@ export function toE164(typed: string, region: string): string | null {
   }
   const country = region.toUpperCase();
   let parsed = parsePhoneNumberFromString(
-    normalizeCharacters(typed),
+    normalizeCharacters(typed).replace(DIALLING_SUFFIX, '$1'),
     isSupportedCountry(country) ? country : undefined,
   );
   if (parsed && RETIRED_MEXICAN_PREFIX.test(parsed.number)) {

@@ -72,7 +72,8 @@ export function applyMessageDay(
 ): Streak | null {
   const log = streak.streak_log ?? createLog(streak);
   const newestDay = [...log.a, ...log.b].reduce((max, day) => (day > max ? day : max), messageDay);
-  const isExpired = (day: CalendarDate): boolean => day < addDays(newestDay, -STREAK_LOG_DAY_COUNT);
+  const oldestDay = addDays(newestDay, -STREAK_LOG_DAY_COUNT);
+  const isExpired = (day: CalendarDate): boolean => day < oldestDay;
   if (log[side].includes(messageDay) || isExpired(messageDay)) {
     return null;
   }

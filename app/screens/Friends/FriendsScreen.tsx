@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import type { TabRoutes } from '../../navigation/routes';
 import { ContactsSection } from './contacts/ContactsSection';
 import { FriendList } from './FriendList';
 import { SectionTabs, type FriendsSection } from './SectionTabs';
@@ -10,10 +11,7 @@ import { SectionTabs, type FriendsSection } from './SectionTabs';
 export function FriendsScreen({
   route,
   navigation,
-}: BottomTabScreenProps<
-  { Friends: { section: FriendsSection } | undefined },
-  'Friends'
->): ReactNode {
+}: BottomTabScreenProps<TabRoutes, 'Friends'>): ReactNode {
   const { t } = useTranslation();
   const section = route.params?.section ?? 'friends';
   const selectSection = (selected: FriendsSection): void =>

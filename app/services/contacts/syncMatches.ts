@@ -3,7 +3,6 @@ import { splitIntoBatches } from '../../../domain/batches';
 import { OperationError } from '../../../domain/errors';
 import { MAX_HASHES_PER_REQUEST, type MatchedContact } from '../../../domain/operations/friends';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time';
-import { runDetached } from '../async';
 import type { SessionContext } from '../serviceContext';
 import { assertNotAborted, type TaskControls } from './forEachInSlices';
 
@@ -65,6 +64,15 @@ async function readCache(
   return cache;
 }
 
+/** A full disk costs only a repeated request, so it does not fail the sync. */
+async function writeCache({ memberStorage }: SyncContext, cache: MatchCache): Promise<void> {
+  try {
+    await memberStorage.writeRecord(RECORD_NAME, cache);
+  } catch (error) {
+    console.warn(`writeRecord failed for "${RECORD_NAME}"`, error);
+  }
+}
+
 /** New hashes come first, then the oldest, so a book above the daily limit is covered in turn. */
 function selectStaleHashes(
   cache: MatchCache,
@@ -115,7 +123,7 @@ export async function syncMatches(
         cache.checkTimes[getCacheKey(hash)] = checkTimeMs;
       }
       // Each batch has used part of the daily limit, so it is saved before the next one starts.
-      runDetached('writeRecord', context.memberStorage.writeRecord(RECORD_NAME, { ...cache }));
+      await writeCache(context, cache);
     }
     return { matches: cache.matches, matchError: null };
   } catch (error) {
@@ -127,13 +135,10 @@ export async function syncMatches(
 }
 
 /** Removes a cached match that the server no longer honours. */
-export async function removeCachedMatch(
-  { memberStorage }: SyncContext,
-  phoneHash: string,
-): Promise<void> {
-  const cache = await memberStorage.readRecord<MatchCache>(RECORD_NAME);
+export async function removeCachedMatch(context: SyncContext, phoneHash: string): Promise<void> {
+  const cache = await context.memberStorage.readRecord<MatchCache>(RECORD_NAME);
   if (cache) {
     const matches = cache.matches.filter(match => match.phone_hash !== phoneHash);
-    await memberStorage.writeRecord(RECORD_NAME, { ...cache, matches });
+    await writeCache(context, { ...cache, matches });
   }
 }

@@ -1,7 +1,12 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { Conversation } from '../../../domain/documents/conversation';
 import { hasErrorCode, OperationError } from '../../../domain/errors';
 import type { NotificationPush } from '../../../domain/push';
-import { buildHumanConversation } from '../conversations/conversationStore';
-import { getConversations, getTimestamp } from '../core/collections';
+import {
+  buildHumanConversation,
+  queryConversationsBetween,
+} from '../conversations/conversationStore';
+import { getConversations, getTimestamp, type Stored } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import type { Handler } from '../core/handler';
 import { enforceRateLimit } from '../core/rateLimit';
@@ -10,12 +15,21 @@ import { sendPush } from '../push/sendPush';
 import { getContactMatches } from './contactMatchStore';
 import { getFriendshipRef } from './friendshipStore';
 import { REQUESTS_PER_RECIPIENT_LIMIT } from './limits';
-import { loadOpenConversations, requireEligiblePair, type MemberPair } from './memberPair';
+import { assertConversationOpen, requireEligiblePair, type MemberPair } from './eligibility';
 import { writeRequest } from './transitions';
 
 interface ContactRequest {
   pair: MemberPair;
   push: NotificationPush | null;
+}
+
+// Outside any transaction: closeDuplicateConversation handles a match that this query misses.
+async function findOpenConversations(
+  context: ServerContext,
+  { actor, partner }: MemberPair,
+): Promise<QueryDocumentSnapshot<Stored<Conversation>>[]> {
+  const { docs } = await queryConversationsBetween(context, actor.id, partner.id).get();
+  return docs.filter(snapshot => snapshot.data().closed_at === null);
 }
 
 /** Makes the request in the pair's open conversation, or in a new one that awaits acceptance. */
@@ -32,31 +46,35 @@ function commitContactRequest(
     const friendshipRef = getFriendshipRef(context, actorId, match.user_id);
     const existing = (await transaction.get(friendshipRef)).data();
     const pair = await requireEligiblePair(context, transaction, actorId, match.user_id);
-    const [openConversation] = await loadOpenConversations(context, transaction, pair);
 
-    const conversationRef = openConversation?.ref ?? getConversations(context).doc();
-    if (!openConversation) {
-      // The conversation has just been ended, and endFriendship has not run yet.
-      if (existing && existing.state !== 'declined') {
-        throw new OperationError('contact_unavailable');
-      }
+    let conversationId =
+      existing && existing.state !== 'declined'
+        ? existing.conversation_id
+        : (await findOpenConversations(context, pair))[0]?.id;
+    if (conversationId === undefined) {
+      const conversationRef = getConversations(context).doc();
       const origin = { intent: null, accepted: false };
       const conversation = buildHumanConversation(context, [pair.actor, pair.partner], origin);
       transaction.create(conversationRef, conversation);
+      conversationId = conversationRef.id;
+    } else {
+      await assertConversationOpen(context, transaction, conversationId);
     }
-    return { pair, push: writeRequest(context, transaction, pair, conversationRef.id, existing) };
+    return { pair, push: writeRequest(context, transaction, pair, conversationId, existing) };
   });
 }
 
 /** If the matcher paired the two during the Add, moves the request to the match's conversation. */
 async function closeDuplicateConversation(context: ServerContext, pair: MemberPair): Promise<void> {
+  const conversations = await findOpenConversations(context, pair);
+  const matched = conversations.find(snapshot => snapshot.data().intent !== null);
+  const added = conversations.find(snapshot => snapshot.data().intent === null);
+  if (!matched || !added) {
+    return;
+  }
   const friendshipRef = getFriendshipRef(context, pair.actor.id, pair.partner.id);
   await context.db.runTransaction(async transaction => {
-    const friendship = (await transaction.get(friendshipRef)).data();
-    const conversations = await loadOpenConversations(context, transaction, pair);
-    const matched = conversations.find(snapshot => snapshot.data().intent !== null);
-    const added = conversations.find(snapshot => snapshot.data().intent === null);
-    if (matched && added && friendship?.conversation_id === added.id) {
+    if ((await transaction.get(friendshipRef)).data()?.conversation_id === added.id) {
       transaction.update(friendshipRef, { conversation_id: matched.id });
       transaction.update(added.ref, { closed_at: getTimestamp(context) });
     }

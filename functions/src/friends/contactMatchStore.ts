@@ -1,6 +1,9 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { User } from '../../../domain/documents/user';
 import { OperationError } from '../../../domain/errors';
 import { hashPhoneNumber } from '../../../domain/phone';
-import { getCollection, getUsers, type Collection } from '../core/collections';
+import { getCollection, getUsers, type Collection, type Stored } from '../core/collections';
+import { retryOnConflict } from '../core/conflicts';
 import type { ServerContext } from '../core/context';
 
 /** contact_matches/{phone_hash}. The id allows one account for each number. */
@@ -9,13 +12,23 @@ export interface ContactMatch {
   user_id: string;
 }
 
+interface Registration {
+  user: DocumentSnapshot<Stored<User>>;
+  match: DocumentSnapshot<ContactMatch> | undefined;
+}
+
 export function getContactMatches(context: ServerContext): Collection<ContactMatch> {
   return getCollection(context, 'contact_matches');
 }
 
-/**
- * Makes `e164` the member's only number. Carriers reassign numbers, so an earlier owner loses it.
- */
+/** The user is read first, so a precondition on it covers a number that is added in between. */
+async function loadRegistration(context: ServerContext, userId: string): Promise<Registration> {
+  const user = await getUsers(context).doc(userId).get();
+  const { docs } = await getContactMatches(context).where('user_id', '==', userId).get();
+  return { user, match: docs[0] };
+}
+
+/** Makes `e164` the member's only number. Carriers reassign numbers, so an earlier owner loses it. */
 export async function registerPhoneNumber(
   context: ServerContext,
   userId: string,
@@ -23,42 +36,45 @@ export async function registerPhoneNumber(
   region: string,
 ): Promise<void> {
   const phoneHash = hashPhoneNumber(e164);
-  const matchRef = getContactMatches(context).doc(phoneHash);
-  const userRef = getUsers(context).doc(userId);
-
-  await context.db.runTransaction(async transaction => {
-    const [userSnapshot, matchSnapshot, ownMatches] = await Promise.all([
-      transaction.get(userRef),
-      transaction.get(matchRef),
-      transaction.get(getContactMatches(context).where('user_id', '==', userId)),
+  await retryOnConflict(async () => {
+    const [{ user, match: oldMatch }, newMatch] = await Promise.all([
+      loadRegistration(context, userId),
+      getContactMatches(context).doc(phoneHash).get(),
     ]);
-    if (!userSnapshot.exists || userSnapshot.data()?.status === 'deleted') {
+    if (!user.exists || user.data()?.status === 'deleted') {
       throw new OperationError('unauthenticated');
     }
-    const previousOwnerId = matchSnapshot.data()?.user_id;
+    const previousOwnerId = newMatch.data()?.user_id;
     if (previousOwnerId === userId) {
       return;
     }
-    if (previousOwnerId !== undefined) {
-      transaction.update(getUsers(context).doc(previousOwnerId), { phone_region: null });
+
+    const batch = context.db.batch();
+    batch.update(user.ref, { phone_region: region }, { lastUpdateTime: user.updateTime });
+    if (oldMatch) {
+      batch.delete(oldMatch.ref, { lastUpdateTime: oldMatch.updateTime });
     }
-    ownMatches.forEach(snapshot => transaction.delete(snapshot.ref));
-    transaction.set(matchRef, { phone_hash: phoneHash, user_id: userId });
-    transaction.update(userRef, { phone_region: region });
+    if (previousOwnerId === undefined) {
+      batch.create(newMatch.ref, { phone_hash: phoneHash, user_id: userId });
+    } else {
+      batch.update(newMatch.ref, { user_id: userId }, { lastUpdateTime: newMatch.updateTime });
+      batch.update(getUsers(context).doc(previousOwnerId), { phone_region: null });
+    }
+    await batch.commit();
   });
 }
 
 /** Idempotent. It succeeds after the user document has been deleted. */
 export async function unregisterPhoneNumber(context: ServerContext, userId: string): Promise<void> {
-  const userRef = getUsers(context).doc(userId);
-  await context.db.runTransaction(async transaction => {
-    const [userSnapshot, ownMatches] = await Promise.all([
-      transaction.get(userRef),
-      transaction.get(getContactMatches(context).where('user_id', '==', userId)),
-    ]);
-    ownMatches.forEach(snapshot => transaction.delete(snapshot.ref));
-    if (userSnapshot.data()?.phone_region) {
-      transaction.update(userRef, { phone_region: null });
+  await retryOnConflict(async () => {
+    const { user, match } = await loadRegistration(context, userId);
+    if (!match) {
+      return;
     }
+    const batch = context.db.batch().delete(match.ref, { lastUpdateTime: match.updateTime });
+    if (user.exists) {
+      batch.update(user.ref, { phone_region: null }, { lastUpdateTime: user.updateTime });
+    }
+    await batch.commit();
   });
 }

@@ -1,27 +1,14 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { getPartnerId } from '../../../domain/documents/conversation';
 import { hasErrorCode, OperationError } from '../../../domain/errors';
 import { requireConversation } from '../conversations/conversationStore';
-import { getConversations } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import type { Handler } from '../core/handler';
 import { enforceRateLimit } from '../core/rateLimit';
 import { sendPush } from '../push/sendPush';
 import { getFriendshipRef } from './friendshipStore';
 import { REQUESTS_PER_RECIPIENT_LIMIT } from './limits';
-import { requireEligiblePair } from './memberPair';
+import { assertConversationOpen, requireEligiblePair } from './eligibility';
 import { closeRequest, writeAcceptance, writeRequest } from './transitions';
-
-async function assertConversationOpen(
-  context: ServerContext,
-  transaction: Transaction,
-  conversationId: string,
-): Promise<void> {
-  const snapshot = await transaction.get(getConversations(context).doc(conversationId));
-  if (snapshot.data()?.closed_at !== null) {
-    throw new OperationError('conversation_closed');
-  }
-}
 
 /** Does nothing unless `requesterId` has a pending request to `recipientId`. */
 async function closeIncomingRequest(

@@ -7,7 +7,7 @@ import { enforceRateLimit } from '../core/rateLimit';
 import { isBlockedEitherWay } from '../safety/blocks/blockStore';
 import { getContactMatches, type ContactMatch } from './contactMatchStore';
 import { CONTACT_HASH_LIMIT } from './limits';
-import { isSameAgeGroup } from './memberPair';
+import { isSameAgeGroup } from './eligibility';
 
 const MAX_IN_FILTER_SIZE = 30;
 

@@ -9,7 +9,7 @@ import { buildServerMessage } from '../conversations/buildServerMessage';
 import { getConversations, getMessages, getTimestamp, type Stored } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { getFriendshipRef } from './friendshipStore';
-import type { MemberPair } from './memberPair';
+import type { MemberPair } from './eligibility';
 
 function buildPush(
   type: NotificationPush['type'],

@@ -1,11 +1,9 @@
-import type { QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import { getAgeGroup } from '../../../domain/age';
-import type { Conversation } from '../../../domain/documents/conversation';
 import type { User } from '../../../domain/documents/user';
 import type { WithId } from '../../../domain/documents/withId';
 import { OperationError } from '../../../domain/errors';
-import { queryConversationsBetween } from '../conversations/conversationStore';
-import { getUsers, type Stored } from '../core/collections';
+import { getConversations, getUsers, type Stored } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { getBlockRef } from '../safety/blocks/blockStore';
 
@@ -55,11 +53,13 @@ export async function requireEligiblePair(
   return { actor: { ...actor, id: actorId }, partner: { ...partner, id: partnerId } };
 }
 
-export async function loadOpenConversations(
+export async function assertConversationOpen(
   context: ServerContext,
   transaction: Transaction,
-  { actor, partner }: MemberPair,
-): Promise<QueryDocumentSnapshot<Stored<Conversation>>[]> {
-  const { docs } = await transaction.get(queryConversationsBetween(context, actor.id, partner.id));
-  return docs.filter(snapshot => snapshot.data().closed_at === null);
+  conversationId: string,
+): Promise<void> {
+  const snapshot = await transaction.get(getConversations(context).doc(conversationId));
+  if (snapshot.data()?.closed_at !== null) {
+    throw new OperationError('conversation_closed');
+  }
 }
