@@ -9,7 +9,7 @@ import { hasCompatiblePair, scanPool } from './scanPool';
 const GATHER_DELAY_MS = 700;
 
 /** An invocation starts no new page after this long. The callable's timeout is 60 s. */
-export const MATCHER_TIME_LIMIT_MS = 20 * SECOND_MS;
+export const MATCHER_TIME_LIMIT_MS = 40 * SECOND_MS;
 
 interface MatcherRun {
   pool: Pool;
