@@ -1,10 +1,11 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { deleteNews } from '../../dev/news/deleteNews';
 import type { Interest } from '../../domain/catalog';
 import { HOUR_MS } from '../../domain/time';
 import { createMember } from '../support/factories';
 import type { Backend } from './support/backend';
 import { expect, test } from './support/fixtures';
-import { deleteNews, getArticleLink, getTopStories, openNewsTab } from './support/news';
+import { getArticleLink, getTopStories, openNewsTab } from './support/news';
 
 function saveTopStory(server: Backend, title: string, timeMs = server.clock.now()) {
   const article = {

@@ -2,13 +2,6 @@ import type { NewsArticle } from '../../../domain/documents/news';
 import type { Backend } from './backend';
 import type { Phone } from './phone';
 
-/** News is shared by all members, so it would leak from one test into the next. */
-export async function deleteNews(server: Backend) {
-  for (const path of ['news_feeds', 'news_items', 'news_sections']) {
-    await server.db.recursiveDelete(server.db.collection(path));
-  }
-}
-
 export async function getTopStories(server: Backend): Promise<NewsArticle[]> {
   return (await server.db.doc('news_sections/general').get()).get('articles');
 }
