@@ -1,5 +1,6 @@
 import type { CallOperation } from '../../app/services/api';
-import { syncMatches, type MatchScope } from '../../app/services/contacts/syncMatches';
+import type { MatchScope } from '../../app/services/contacts/matchCache';
+import { syncMatches } from '../../app/services/contacts/syncMatches';
 import { createRecordStorage } from '../../app/services/storage/recordStorage';
 import { OperationError } from '../../domain/errors';
 import { MAX_HASHES_PER_REQUEST } from '../../domain/operations/friends';
@@ -43,12 +44,13 @@ async function createSyncedDevice() {
     isManualRefresh = false,
   } = {}) {
     callOperation.mockClear();
-    const result = await syncMatches(
+    const sync = syncMatches(
       { memberStorage, callOperation: callOperation as CallOperation },
       new Set(phoneHashes),
       { scope, isManualRefresh },
-      { clock: server.clock, signal: new AbortController().signal, onProgress() {} },
+      { clock: server.clock, signal: new AbortController().signal },
     );
+    const result = await server.clock.advanceUntilSettled(sync);
     const sentHashes = callOperation.mock.calls.flatMap(([, input]) => input.phone_hashes);
     return { ...result, sentHashes };
   }

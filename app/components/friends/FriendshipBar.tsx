@@ -87,6 +87,6 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  requestText: { flexGrow: 1, flexBasis: 130 },
+  requestText: { flexGrow: 1, flexBasis: 96 },
   streakDetail: { flexShrink: 1 },
 }));

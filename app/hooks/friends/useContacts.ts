@@ -5,12 +5,8 @@ import { hasErrorCode } from '../../../domain/errors';
 import type { OperationInput } from '../../../domain/operations';
 import { useSession } from '../../context/ServicesContext';
 import { useIsOnline, useStoreSelector } from '../../redux/hooks';
-import {
-  loadContacts,
-  type ContactList,
-  type ContactsProgress,
-} from '../../services/contacts/loadContacts';
-import { removeCachedMatch, type MatchScope } from '../../services/contacts/syncMatches';
+import { loadContacts, type ContactList } from '../../services/contacts/loadContacts';
+import { removeCachedMatch, type MatchScope } from '../../services/contacts/matchCache';
 import { useUser } from '../account/useUser';
 import { useErrorToast } from '../useErrorToast';
 import { useOperation } from '../useOperation';
@@ -21,7 +17,7 @@ const QUERY_NAME = 'contacts';
 interface Contacts {
   /** Undefined until the first load ends. */
   contactList: ContactList | undefined;
-  progress: ContactsProgress;
+  progressPercent: number;
   /** A failure to read the address book. */
   error: Error | null;
   isRefreshing: boolean;
@@ -36,7 +32,7 @@ export function useContacts(): Contacts {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const isForeground = useStoreSelector(state => state.runtime.isForeground);
-  const [progress, setProgress] = useState<ContactsProgress>({ stage: 'reading', fraction: 0 });
+  const [progressPercent, setProgressPercent] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isManualRefresh = useRef(false);
 
@@ -54,7 +50,7 @@ export function useContacts(): Contacts {
         signal,
         isManualRefresh: isManualRefresh.current,
         // A reload keeps the list on screen, which progress updates would only render again.
-        onProgress: client.getQueryData(queryKey) ? () => {} : setProgress,
+        onProgress: client.getQueryData(queryKey) ? undefined : setProgressPercent,
       }),
     enabled: isForeground && isFocused,
     staleTime: 0,
@@ -77,7 +73,7 @@ export function useContacts(): Contacts {
     setIsRefreshing(false);
   }
 
-  return { contactList: data, progress, error, isRefreshing, refreshContacts };
+  return { contactList: data, progressPercent, error, isRefreshing, refreshContacts };
 }
 
 /** If the contact can no longer be added, their row changes to Invite. */
@@ -88,7 +84,7 @@ export function useAddContact(): UseMutationResult<unknown, Error, OperationInpu
     async onError(error, { phone_hash }) {
       showError(error);
       if (hasErrorCode(error, 'contact_unavailable')) {
-        await removeCachedMatch(session, phone_hash);
+        await removeCachedMatch(session.memberStorage, phone_hash);
         await session.queryClient.invalidateQueries({ queryKey: [QUERY_NAME] });
       }
     },

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { getFriendshipId, type Friendship } from '../../../domain/documents/friendship';
 import type { WithId } from '../../../domain/documents/withId';
 import { MINUTE_MS } from '../../../domain/time';
@@ -12,14 +13,26 @@ export function useFriendships(): LiveResult<WithId<Friendship>[]> {
   return useLiveQuery(createFriendshipsQuery(useSession()));
 }
 
-/** Undefined until the friendships have loaded. */
-export function useRelationship(partnerId: string | null): Relationship | undefined {
+/** Returns undefined until the friendships have loaded. */
+export type RelationshipLookup = (partnerId: string | null) => Relationship | undefined;
+
+/** Lets the rows of a list share one subscription. */
+export function useRelationshipLookup(): RelationshipLookup {
   const { userId } = useSession();
   const friendships = useFriendships().data;
   const nowMs = useNow(MINUTE_MS);
-  const friendshipId = partnerId === null ? null : getFriendshipId(userId, partnerId);
-  const friendship = friendships?.find(({ id }) => id === friendshipId);
-  return friendships && getRelationship(friendship, userId, nowMs);
+  return useCallback(
+    partnerId => {
+      const friendshipId = partnerId === null ? null : getFriendshipId(userId, partnerId);
+      const friendship = friendships?.find(({ id }) => id === friendshipId);
+      return friendships && getRelationship(friendship, userId, nowMs);
+    },
+    [friendships, userId, nowMs],
+  );
+}
+
+export function useRelationship(partnerId: string | null): Relationship | undefined {
+  return useRelationshipLookup()(partnerId);
 }
 
 /** The number of requests that await the member's answer. */

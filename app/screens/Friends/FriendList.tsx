@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { getPartnerName } from '../../../domain/documents/conversation';
 import { foldText } from '../../../domain/text';
 import { MINUTE_MS } from '../../../domain/time';
 import { Button } from '../../components/Button';
+import { CallSetupNotice } from '../../components/calls/CallSetupNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
 import { useSession } from '../../context/ServicesContext';
@@ -30,8 +32,9 @@ export function FriendList({ onOpenContacts }: { onOpenContacts(): void }): Reac
     .map(({ friendship }) => friendship);
   const groups = GROUP_STATUSES.map(status => ({
     title: t(`friends.groups.${status}`),
-    items: friendships.filter(item => getRelationship(item, userId, nowMs).status === status),
+    data: friendships.filter(item => getRelationship(item, userId, nowMs).status === status),
   }));
+  const hasFriends = data.some(({ state }) => state === 'accepted');
 
   return (
     <GroupedList
@@ -41,11 +44,17 @@ export function FriendList({ onOpenContacts }: { onOpenContacts(): void }): Reac
         friendship.state === 'accepted' ? (
           <FriendCard friendship={friendship} nowMs={nowMs} />
         ) : (
-          // The key stops a recycled cell from inheriting another request's spinner.
-          <RequestCard key={friendship.id} friendship={friendship} />
+          <RequestCard friendship={friendship} />
         )
       }
-      ListEmptyComponent={
+      header={
+        hasFriends ? (
+          <View style={styles.notice}>
+            <CallSetupNotice />
+          </View>
+        ) : undefined
+      }
+      emptyState={
         <EmptyState
           icon="people-outline"
           title={t('friends.empty')}
@@ -57,3 +66,5 @@ export function FriendList({ onOpenContacts }: { onOpenContacts(): void }): Reac
     />
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingHorizontal: 16, paddingTop: 8 } });

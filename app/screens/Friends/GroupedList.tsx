@@ -1,50 +1,53 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { SectionList, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 
-// A request that arrives at the top, or a new search result, must come into view.
-const SCROLL_ANCHORING = { disabled: true };
+interface Group<Item> {
+  title: string;
+  data: Item[];
+}
 
-interface GroupedListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'ListHeaderComponent' | 'ListEmptyComponent'
-> {
-  groups: { title: string; items: Item[] }[];
+interface GroupedListProps<Item> {
+  groups: Group<Item>[];
+  header?: ReactElement;
+  emptyState: ReactElement;
   getItemKey(item: Item): string;
   renderItem(item: Item): ReactElement;
 }
 
-/** A virtualised list of cards under group titles. An empty group has no title. */
-export function GroupedList<Item extends object>({
+/**
+ * A virtualised list of cards under group titles. It is a SectionList, which renders a few rows in
+ * each task. FlashList lays out every item and renders a screenful in one synchronous task.
+ */
+export function GroupedList<Item>({
   groups,
+  header,
+  emptyState,
   getItemKey,
   renderItem,
-  ...listProps
 }: GroupedListProps<Item>): ReactNode {
-  const entries = useMemo(
-    () => groups.flatMap(({ title, items }) => (items.length > 0 ? [title, ...items] : [])),
+  const sections = useMemo(
+    () =>
+      groups.filter(({ data }) => data.length > 0).map(group => ({ ...group, key: group.title })),
     [groups],
   );
-  const renderEntry = useCallback(
-    ({ item }: { item: string | Item }) =>
-      typeof item === 'string' ? (
-        <AppText variant="label" role="heading" color="textSecondary" style={styles.title}>
-          {item}
-        </AppText>
-      ) : (
-        renderItem(item)
-      ),
-    [renderItem],
-  );
   return (
-    <FlashList
-      {...listProps}
-      data={entries}
-      renderItem={renderEntry}
-      keyExtractor={entry => (typeof entry === 'string' ? entry : getItemKey(entry))}
-      getItemType={entry => typeof entry}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+    <SectionList<Item, Group<Item>>
+      sections={sections}
+      keyExtractor={getItemKey}
+      renderItem={({ item }) => renderItem(item)}
+      renderSectionHeader={({ section }) => (
+        <AppText variant="label" role="heading" color="textSecondary" style={styles.title}>
+          {section.title}
+        </AppText>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={4}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={10}
+      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -53,6 +56,6 @@ export function GroupedList<Item extends object>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 16 },
+  content: { flexGrow: 1, paddingBottom: 16 },
   title: { paddingHorizontal: 16, paddingTop: 16 },
 });

@@ -6,7 +6,7 @@ import {
 } from '../../../domain/phone';
 import { collapseWhitespace, foldText, toAsciiDigits } from '../../../domain/text';
 import type { DeviceContact } from '../../ports/addressBook';
-import { forEachInSlices, type TaskControls } from './forEachInSlices';
+import { forEachInSlices, type ProgressListener, type TaskControls } from './forEachInSlices';
 
 // Voicemail, emergency and SMS short codes have at most this many digits.
 const SHORT_CODE_MAX_LENGTH = 6;
@@ -79,14 +79,20 @@ export async function buildPeople(
   contacts: DeviceContact[],
   region: string,
   controls: TaskControls,
+  onProgress?: ProgressListener,
 ): Promise<Person[]> {
   const entries: Person[] = [];
-  await forEachInSlices(contacts, controls, contact => {
-    const entry = parseContact(contact, region);
-    if (entry) {
-      entries.push(entry);
-    }
-  });
+  await forEachInSlices(
+    contacts,
+    controls,
+    contact => {
+      const entry = parseContact(contact, region);
+      if (entry) {
+        entries.push(entry);
+      }
+    },
+    onProgress,
+  );
 
   const people: Person[] = [];
   const peopleByHash = new Map<string, Set<Person>>();
@@ -101,8 +107,7 @@ export async function buildPeople(
       .find(person => isSamePerson(person, entry));
   }
 
-  // Merging takes a small part of the time, so it reports no progress.
-  await forEachInSlices(entries.sort(compareEntries), { ...controls, onProgress() {} }, entry => {
+  await forEachInSlices(entries.sort(compareEntries), controls, entry => {
     const person = findSamePerson(entry);
     if (person) {
       person.phoneHashes = [...new Set([...person.phoneHashes, ...entry.phoneHashes])];

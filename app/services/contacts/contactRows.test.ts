@@ -14,8 +14,8 @@ async function buildRows(entries: Entry[]) {
     name,
     phoneNumbers,
   }));
-  const controls = { clock: systemClock, signal: new AbortController().signal, onProgress() {} };
-  return buildContactRows(await buildPeople(contacts, 'US', controls), [MATCH]);
+  const controls = { clock: systemClock, signal: new AbortController().signal };
+  return buildContactRows(await buildPeople(contacts, 'US', controls), [MATCH], controls);
 }
 
 function getNames(rows: ContactRow[]) {

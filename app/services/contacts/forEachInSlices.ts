@@ -6,30 +6,34 @@ const SLICE_DURATION_MS = 8;
 export interface TaskControls {
   clock: Clock;
   signal: AbortSignal;
-  /** `fraction` runs from 0 to 1. */
-  onProgress(fraction: number): void;
 }
 
-export function assertNotAborted(signal: AbortSignal): void {
+/** `fraction` runs from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+/** Lets the event loop run, then throws if the task was aborted. */
+export async function yieldToEventLoop({ clock, signal }: TaskControls): Promise<void> {
+  await waitForDelay(clock, 0);
   if (signal.aborted) {
     throw new Error('The task was aborted through its signal');
   }
 }
 
-/** Visits every item, and yields to the event loop every SLICE_DURATION_MS and at the end. */
+/** Visits every item. It yields before the first, after the last, and every SLICE_DURATION_MS. */
 export async function forEachInSlices<Item>(
   items: readonly Item[],
-  { clock, signal, onProgress }: TaskControls,
+  controls: TaskControls,
   visitItem: (item: Item) => void,
+  onProgress?: ProgressListener,
 ): Promise<void> {
-  let sliceStartMs = clock.now();
+  let sliceEndMs = -Infinity;
   for (const [index, item] of items.entries()) {
-    visitItem(item);
-    if (clock.now() - sliceStartMs >= SLICE_DURATION_MS || index === items.length - 1) {
-      onProgress((index + 1) / items.length);
-      await waitForDelay(clock, 0);
-      assertNotAborted(signal);
-      sliceStartMs = clock.now();
+    if (controls.clock.now() >= sliceEndMs) {
+      onProgress?.(index / items.length);
+      await yieldToEventLoop(controls);
+      sliceEndMs = controls.clock.now() + SLICE_DURATION_MS;
     }
+    visitItem(item);
   }
+  await yieldToEventLoop(controls);
 }

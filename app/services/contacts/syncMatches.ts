@@ -1,31 +1,31 @@
-import type { AgeGroup } from '../../../domain/age';
 import { splitIntoBatches } from '../../../domain/batches';
 import { OperationError } from '../../../domain/errors';
 import { MAX_HASHES_PER_REQUEST, type MatchedContact } from '../../../domain/operations/friends';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import type { SessionContext } from '../serviceContext';
-import { assertNotAborted, type TaskControls } from './forEachInSlices';
-
-const RECORD_NAME = 'contactMatches';
-// 64 bits of each hash keep the record of 50,000 numbers under Android's limit of 2 MB.
-const CACHE_KEY_LENGTH = 16;
+import {
+  forEachInSlices,
+  yieldToEventLoop,
+  type ProgressListener,
+  type TaskControls,
+} from './forEachInSlices';
+import {
+  getCacheKey,
+  readMatchCache,
+  writeMatchCache,
+  type MatchCache,
+  type MatchScope,
+} from './matchCache';
 
 const UNMATCHED_MAX_AGE_MS = DAY_MS;
 // A block, a suspension or a removed number withdraws a match without notice.
 const MATCHED_MAX_AGE_MS = HOUR_MS;
 const MANUAL_REFRESH_MAX_AGE_MS = MINUTE_MS;
+const NEVER_CHECKED_MS = 0;
 
-/** The facts about the member that decide whom the server matches them with. */
-export interface MatchScope {
-  ageGroup: AgeGroup;
-  /** Changes when the member blocks or unblocks someone. */
-  hiddenConversationCount: number;
-}
-
-interface MatchCache extends MatchScope {
-  /** When the server was last asked about each hash, by cache key. */
-  checkTimes: Record<string, number>;
-  matches: MatchedContact[];
+export interface SyncOptions {
+  scope: MatchScope;
+  isManualRefresh: boolean;
 }
 
 export interface SyncResult {
@@ -34,111 +34,90 @@ export interface SyncResult {
   matchError: OperationError | null;
 }
 
-type SyncContext = Pick<SessionContext, 'memberStorage' | 'callOperation'>;
-
-function getCacheKey(phoneHash: string): string {
-  return phoneHash.slice(0, CACHE_KEY_LENGTH);
-}
-
-/** Returns the stored results that still hold for `scope`, without numbers that were deleted. */
-async function readCache(
-  { memberStorage }: SyncContext,
-  phoneHashes: Set<string>,
-  scope: MatchScope,
-): Promise<MatchCache> {
-  const cache: MatchCache = { ...scope, checkTimes: {}, matches: [] };
-  const stored = await memberStorage.readRecord<MatchCache>(RECORD_NAME);
-  if (stored?.ageGroup !== scope.ageGroup) {
-    return cache;
-  }
-  for (const hash of phoneHashes) {
-    const key = getCacheKey(hash);
-    cache.checkTimes[key] = stored.checkTimes[key] ?? 0;
-  }
-  cache.matches = stored.matches.filter(match => phoneHashes.has(match.phone_hash));
-  if (stored.hiddenConversationCount !== scope.hiddenConversationCount) {
-    for (const match of cache.matches) {
-      cache.checkTimes[getCacheKey(match.phone_hash)] = 0;
-    }
-  }
-  return cache;
-}
-
-/** A full disk costs only a repeated request, so it does not fail the sync. */
-async function writeCache({ memberStorage }: SyncContext, cache: MatchCache): Promise<void> {
-  try {
-    await memberStorage.writeRecord(RECORD_NAME, cache);
-  } catch (error) {
-    console.warn(`writeRecord failed for "${RECORD_NAME}"`, error);
-  }
+interface HashGroup {
+  timeMs: number;
+  hashes: string[];
 }
 
 /** New hashes come first, then the oldest, so a book above the daily limit is covered in turn. */
-function selectStaleHashes(
-  cache: MatchCache,
+async function groupByCheckTime(
   phoneHashes: Set<string>,
+  cache: MatchCache,
+  scope: MatchScope,
+  controls: TaskControls,
+): Promise<HashGroup[]> {
+  const checkTimes = new Map<string, number>();
+  await forEachInSlices(cache.checks, controls, ({ timeMs, keys }) =>
+    keys.forEach(key => checkTimes.set(key, timeMs)),
+  );
+  if (cache.hiddenConversationCount !== scope.hiddenConversationCount) {
+    cache.matches.forEach(match => checkTimes.delete(getCacheKey(match.phone_hash)));
+  }
+
+  const groups = new Map<number, HashGroup>();
+  await forEachInSlices([...phoneHashes], controls, hash => {
+    const timeMs = checkTimes.get(getCacheKey(hash)) ?? NEVER_CHECKED_MS;
+    const group = groups.get(timeMs) ?? { timeMs, hashes: [] };
+    group.hashes.push(hash);
+    groups.set(timeMs, group);
+  });
+  return [...groups.values()].sort((first, second) => first.timeMs - second.timeMs);
+}
+
+function selectStaleHashes(
+  groups: HashGroup[],
+  matches: MatchedContact[],
   isManualRefresh: boolean,
   nowMs: number,
 ): string[] {
-  const matchedHashes = new Set(cache.matches.map(match => match.phone_hash));
-  function getMaxAge(hash: string): number {
-    if (isManualRefresh) {
-      return MANUAL_REFRESH_MAX_AGE_MS;
+  const matchedHashes = new Set(matches.map(match => match.phone_hash));
+  return groups.flatMap(({ timeMs, hashes }) => {
+    // The difference is negative after the device's clock is set back.
+    const ageMs = Math.abs(nowMs - timeMs);
+    if (ageMs >= (isManualRefresh ? MANUAL_REFRESH_MAX_AGE_MS : UNMATCHED_MAX_AGE_MS)) {
+      return hashes;
     }
-    return matchedHashes.has(hash) ? MATCHED_MAX_AGE_MS : UNMATCHED_MAX_AGE_MS;
-  }
-  return (
-    [...phoneHashes]
-      .map(hash => ({ hash, ageMs: nowMs - (cache.checkTimes[getCacheKey(hash)] ?? 0) }))
-      // The age is negative after the device's clock is set back.
-      .filter(({ hash, ageMs }) => Math.abs(ageMs) >= getMaxAge(hash))
-      .sort((first, second) => second.ageMs - first.ageMs)
-      .map(({ hash }) => hash)
-  );
+    return ageMs >= MATCHED_MAX_AGE_MS ? hashes.filter(hash => matchedHashes.has(hash)) : [];
+  });
 }
 
 /** Asks the server about the hashes that are new or stale, and returns every known match. */
 export async function syncMatches(
-  context: SyncContext,
+  { memberStorage, callOperation }: Pick<SessionContext, 'memberStorage' | 'callOperation'>,
   phoneHashes: Set<string>,
-  { scope, isManualRefresh }: { scope: MatchScope; isManualRefresh: boolean },
-  { clock, signal, onProgress }: TaskControls,
+  { scope, isManualRefresh }: SyncOptions,
+  controls: TaskControls,
+  onProgress?: ProgressListener,
 ): Promise<SyncResult> {
-  const cache = await readCache(context, phoneHashes, scope);
-  const staleHashes = selectStaleHashes(cache, phoneHashes, isManualRefresh, clock.now());
-  const batches = splitIntoBatches(staleHashes, MAX_HASHES_PER_REQUEST);
+  const cache = await readMatchCache(memberStorage, scope);
+  const groups = await groupByCheckTime(phoneHashes, cache, scope, controls);
+  // Both leave out the numbers that are no longer in the address book.
+  const checks = groups
+    .filter(({ timeMs }) => timeMs !== NEVER_CHECKED_MS)
+    .map(({ timeMs, hashes }) => ({ timeMs, keys: hashes.map(getCacheKey) }));
+  let matches = cache.matches.filter(match => phoneHashes.has(match.phone_hash));
 
+  const staleHashes = selectStaleHashes(groups, matches, isManualRefresh, controls.clock.now());
+  const batches = splitIntoBatches(staleHashes, MAX_HASHES_PER_REQUEST);
   try {
     for (const [index, batch] of batches.entries()) {
-      assertNotAborted(signal);
-      onProgress(index / batches.length);
-      const { matches } = await context.callOperation('matchContacts', { phone_hashes: batch });
+      onProgress?.(index / batches.length);
+      await yieldToEventLoop(controls);
+      const response = await callOperation('matchContacts', { phone_hashes: batch });
       const checkedHashes = new Set(batch);
-      const checkTimeMs = clock.now();
-      cache.matches = [
-        ...cache.matches.filter(match => !checkedHashes.has(match.phone_hash)),
-        ...matches,
+      matches = [
+        ...matches.filter(match => !checkedHashes.has(match.phone_hash)),
+        ...response.matches,
       ];
-      for (const hash of batch) {
-        cache.checkTimes[getCacheKey(hash)] = checkTimeMs;
-      }
+      checks.push({ timeMs: controls.clock.now(), keys: batch.map(getCacheKey) });
       // Each batch has used part of the daily limit, so it is saved before the next one starts.
-      await writeCache(context, cache);
+      await writeMatchCache(memberStorage, { ...scope, checks, matches });
     }
-    return { matches: cache.matches, matchError: null };
+    return { matches, matchError: null };
   } catch (error) {
     if (error instanceof OperationError) {
-      return { matches: cache.matches, matchError: error };
+      return { matches, matchError: error };
     }
     throw error;
-  }
-}
-
-/** Removes a cached match that the server no longer honours. */
-export async function removeCachedMatch(context: SyncContext, phoneHash: string): Promise<void> {
-  const cache = await context.memberStorage.readRecord<MatchCache>(RECORD_NAME);
-  if (cache) {
-    const matches = cache.matches.filter(match => match.phone_hash !== phoneHash);
-    await writeCache(context, { ...cache, matches });
   }
 }

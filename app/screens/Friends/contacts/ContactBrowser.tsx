@@ -1,49 +1,27 @@
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { LoadingState } from '../../../components/LoadingState';
 import { useContacts } from '../../../hooks/friends/useContacts';
-import { useInvite } from '../../../hooks/friends/useInvite';
-import { searchContactRows, type ContactRow } from '../../../services/contacts/contactRows';
-import { GroupedList } from '../GroupedList';
-import { InviteCard, MemberCard } from './ContactCards';
-import { ContactNotices } from './ContactNotices';
+import { useRelationshipLookup } from '../../../hooks/friends/useFriendships';
+import { ContactResults } from './ContactResults';
 import { LoadProgress } from './LoadProgress';
 import { SearchBar } from './SearchBar';
 
 export function ContactBrowser(): ReactNode {
   const { t } = useTranslation();
-  const { contactList, progress, error, isRefreshing, refreshContacts } = useContacts();
-  const shareInvite = useInvite();
+  const { contactList, progressPercent, error, isRefreshing, refreshContacts } = useContacts();
+  const findRelationship = useRelationshipLookup();
   const [searchText, setSearchText] = useState('');
+  // React renders deferred values in short, interruptible tasks.
+  const deferredList = useDeferredValue(contactList ?? null, null);
   const deferredSearchText = useDeferredValue(searchText);
-
-  const groups = useMemo(() => {
-    const rows = searchContactRows(contactList?.rows ?? [], deferredSearchText);
-    return [
-      { title: t('contacts.groups.members'), items: rows.filter(row => row.match) },
-      { title: t('contacts.groups.others'), items: rows.filter(row => !row.match) },
-    ];
-  }, [contactList, deferredSearchText, t]);
-
-  const renderRow = useCallback(
-    ({ person, match }: ContactRow) =>
-      match ? (
-        // The key stops a recycled cell from inheriting another member's spinner.
-        <MemberCard key={match.user_id} person={person} match={match} />
-      ) : (
-        <InviteCard person={person} onInvite={shareInvite} />
-      ),
-    [shareInvite],
-  );
 
   if (error) {
     return <LoadingState error={error} onRetry={refreshContacts} />;
   }
-  if (!contactList) {
-    return <LoadProgress {...progress} />;
+  if (!deferredList) {
+    return <LoadProgress percent={progressPercent} />;
   }
   return (
     <>
@@ -55,22 +33,10 @@ export function ContactBrowser(): ReactNode {
           onPress={refreshContacts}
         />
       </SearchBar>
-      <GroupedList
-        groups={groups}
-        getItemKey={({ person, match }) => match?.phone_hash ?? person.id}
-        renderItem={renderRow}
-        ListHeaderComponent={
-          deferredSearchText === '' ? <ContactNotices matchError={contactList.matchError} /> : null
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title={contactList.rows.length === 0 ? t('contacts.empty') : t('contacts.noResults')}
-            message={t('contacts.emptyMessage')}
-          >
-            <Button variant="secondary" label={t('contacts.inviteFriend')} onPress={shareInvite} />
-          </EmptyState>
-        }
+      <ContactResults
+        contactList={deferredList}
+        searchText={deferredSearchText}
+        findRelationship={findRelationship}
       />
     </>
   );

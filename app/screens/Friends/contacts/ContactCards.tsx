@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MatchedContact } from '../../../../domain/operations/friends';
 import { Button } from '../../../components/Button';
@@ -8,11 +8,17 @@ import {
   CancelRequestButton,
 } from '../../../components/friends/RequestButtons';
 import { useAddContact } from '../../../hooks/friends/useContacts';
-import { useRelationship } from '../../../hooks/friends/useFriendships';
+import type { RelationshipLookup } from '../../../hooks/friends/useFriendships';
 import type { Person } from '../../../services/contacts/buildPeople';
 import { PersonCard } from '../PersonCard';
 
-export function InviteCard({ person, onInvite }: { person: Person; onInvite(): void }): ReactNode {
+export const InviteCard = memo(function InviteCardContent({
+  person,
+  onInvite,
+}: {
+  person: Person;
+  onInvite(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const hasName = person.foldedNames[0] !== '';
   return (
@@ -31,19 +37,21 @@ export function InviteCard({ person, onInvite }: { person: Person; onInvite(): v
       }
     />
   );
-}
+});
 
-export function MemberCard({
+export const MemberCard = memo(function MemberCardContent({
   person,
   match,
+  findRelationship,
 }: {
   person: Person;
   match: MatchedContact;
+  findRelationship: RelationshipLookup;
 }): ReactNode {
   const { name } = person;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const relationship = useRelationship(match.user_id);
+  const relationship = findRelationship(match.user_id);
   const addContact = useAddContact();
   const cardProps = {
     avatarId: match.user_id,
@@ -104,4 +112,4 @@ export function MemberCard({
         />
       );
   }
-}
+});

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import type { ContactsProgress } from '../../../services/contacts/loadContacts';
+import { MATCHING_START_PERCENT } from '../../../services/contacts/loadContacts';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
-export function LoadProgress({ stage, fraction }: ContactsProgress): ReactNode {
+export function LoadProgress({ percent }: { percent: number }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const stage = percent < MATCHING_START_PERCENT ? 'reading' : 'matching';
   const label = t(`contacts.progress.${stage}`);
-  const percent = Math.round(fraction * 100);
   return (
     <View style={styles.container}>
       <AppText variant="label" align="center">
