@@ -80,7 +80,7 @@ test('each phone keeps its own sign-in across a reload', async ({ page }) => {
 
   await page.reload();
 
-  await expect(first.findButton).toBeVisible();
+  await expect(first.screen.getByText('No conversations yet')).toBeVisible();
   await expect(second.welcomeButton).toBeVisible();
 });
 
