@@ -8,6 +8,7 @@ import { scheduleSweeps } from './launcher/scheduleSweeps';
 import { startBackend } from './launcher/startBackend';
 import { EMULATOR_LOG_FILE } from './launcher/startEmulators';
 import { startDevelopmentPreview } from './launcher/startPreview';
+import { deleteNews } from './news/deleteNews';
 import { seedMembers } from './seed/seedMembers';
 
 runScript(async () => {
@@ -24,6 +25,7 @@ runScript(async () => {
   console.log('[2/4] Seeding the test members');
   await seedMembers(context);
   console.log('[3/4] Running the scheduled jobs');
+  await deleteNews(context);
   await scheduleSweeps(context);
   console.log('[4/4] Starting the browser preview');
   await startDevelopmentPreview();
