@@ -1,9 +1,9 @@
 import { AppRegistry, NativeModules, Platform } from 'react-native';
-import RNCallKeep, { CONSTANTS } from 'react-native-callkeep';
+import RNCallKeep from 'react-native-callkeep';
 import { openSettings, PERMISSIONS, requestMultiple, RESULTS } from 'react-native-permissions';
 import { SECOND_MS, systemClock, waitForDelay } from '../../../domain/time';
 import type { OngoingCallLabels } from '../../ports/calls';
-import type { SystemCalls } from './createEventHandlers';
+import { endCallIfUnknown, type SystemCalls } from './createEventHandlers';
 
 /**
  * Telecom turns the handle into a tel: URI. A display name could spell an emergency number, and
@@ -21,13 +21,8 @@ const TEARDOWN_DURATION_MS = 10 * SECOND_MS;
  * in the background only until it resolves.
  */
 async function runCallTask(systemCalls: SystemCalls, callUUID: string): Promise<void> {
-  const callId = callUUID.toLowerCase();
-  if (!systemCalls.has(callId)) {
-    // The call ended before its connection existed, or was dialled from the system's call log.
-    RNCallKeep.reportEndCallWithUUID(callUUID, CONSTANTS.END_CALL_REASONS.REMOTE_ENDED);
-    return;
-  }
-  while (systemCalls.has(callId)) {
+  endCallIfUnknown(systemCalls, callUUID);
+  while (systemCalls.has(callUUID.toLowerCase())) {
     await waitForDelay(systemClock, CALL_POLL_INTERVAL_MS);
   }
   await waitForDelay(systemClock, TEARDOWN_DURATION_MS);

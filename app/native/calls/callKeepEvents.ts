@@ -3,6 +3,7 @@ import RNCallKeep, { type EventsPayload, type NativeEvents } from 'react-native-
 const NATIVE_EVENT_NAMES = {
   didDisplayIncomingCall: 'RNCallKeepDidDisplayIncomingCall',
   createIncomingConnectionFailed: 'RNCallKeepOnIncomingConnectionFailed',
+  didReceiveStartCallAction: 'RNCallKeepDidReceiveStartCallAction',
   answerCall: 'RNCallKeepPerformAnswerCallAction',
   endCall: 'RNCallKeepPerformEndCallAction',
   didResetProvider: 'RNCallKeepProviderReset',

@@ -1,4 +1,4 @@
-import RNCallKeep from 'react-native-callkeep';
+import RNCallKeep, { CONSTANTS } from 'react-native-callkeep';
 import { RTCAudioSession } from 'react-native-webrtc';
 import { callPushSchema } from '../../../domain/push';
 import type { AudioControls, SystemCallEvent } from '../../ports/calls';
@@ -6,6 +6,16 @@ import type { CallKeepHandlers } from './callKeepEvents';
 
 /** The calls that the system has, by lower-case id. */
 export type SystemCalls = Map<string, 'ringing' | 'answered' | 'outgoing'>;
+
+/**
+ * The system creates a call asynchronously and ignores an end reported before that, so each call is
+ * checked once it exists. This also ends a call that was dialled from the system's call log.
+ */
+export function endCallIfUnknown(systemCalls: SystemCalls, callUUID: string): void {
+  if (!systemCalls.has(callUUID.toLowerCase())) {
+    RNCallKeep.reportEndCallWithUUID(callUUID, CONSTANTS.END_CALL_REASONS.REMOTE_ENDED);
+  }
+}
 
 /** Translates CallKeep's events for `listener`, and keeps `systemCalls` in step with them. */
 export function createEventHandlers(
@@ -28,9 +38,16 @@ export function createEventHandlers(
         systemCalls.delete(callId);
       } else if (push && !systemCalls.has(callId)) {
         systemCalls.set(callId, 'ringing');
+      } else {
+        endCallIfUnknown(systemCalls, callUUID);
       }
       if (push) {
         listener({ type: 'displayed', push });
+      }
+    },
+    didReceiveStartCallAction({ callUUID }) {
+      if (callUUID) {
+        endCallIfUnknown(systemCalls, callUUID);
       }
     },
     createIncomingConnectionFailed({ callUUID }) {
