@@ -36,7 +36,7 @@ export const callOperations = {
       role: z.enum(['caller', 'callee']),
       ice_settings: iceSettingsSchema,
     }),
-    errors: ['friends_only', 'friend_unavailable', 'busy', 'already_in_call'],
+    errors: ['friends_only', 'callee_unavailable', 'busy', 'already_in_call'],
     rateLimit: limitPerHour(60),
   },
   /** Tells a device whether to ring, and for how long, without relying on the device's clock. */

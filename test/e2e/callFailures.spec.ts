@@ -1,7 +1,8 @@
 import { CONNECTION_TIMEOUT_MS } from '../../app/services/calls/callMachine';
 import { ICE_RESTART_INTERVAL_MS } from '../../app/services/calls/connectCall';
 import { RING_TIMEOUT_MS } from '../../domain/documents/call';
-import { hasCallLock } from '../support/calls/callFixtures';
+import { hasCallLock, readStoredCalls } from '../support/calls/callFixtures';
+import { openTab, pressDialogButton } from './steps/account';
 import {
   connectCall,
   expectConnected,
@@ -106,4 +107,18 @@ test('a phone dies mid-call, and neither friend stays busy', async ({ server, fr
   await expectReleased(callerPhone);
   await expect.poll(() => hasCallLock(server, caller)).toBe(false);
   expect(await hasCallLock(server, callee)).toBe(false);
+});
+
+test('signing out hangs up', async ({ server, friends }) => {
+  const { callerPhone, calleePhone, conversation } = friends;
+  await connectCall(friends);
+  await getButton(calleePhone, 'Hide the call screen').click();
+  await getButton(calleePhone, 'Back').click();
+  await openTab(calleePhone, 'Me');
+
+  await getButton(calleePhone, 'Sign out').click();
+  await pressDialogButton(calleePhone, 'Sign out');
+
+  await expectReleased(callerPhone, calleePhone);
+  expect(await readStoredCalls(server, conversation)).toMatchObject([{ end_reason: 'hung_up' }]);
 });

@@ -114,8 +114,8 @@ test("mute, speaker and hang-up agree with the system's screen both ways", async
 });
 
 test('a bar leads back to the call from another screen', async ({ friends }) => {
-  const { callerPhone, callee } = friends;
-  const bar = getButton(callerPhone, `Return to your call with ${callee.display_name}`);
+  const { callerPhone } = friends;
+  const bar = callerPhone.page.getByRole('button', { name: 'return to the call' });
   await connectCall(friends);
 
   await getButton(callerPhone, 'Hide the call screen').click();

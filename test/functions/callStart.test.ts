@@ -97,7 +97,7 @@ describe('refusals', () => {
     await getUsers(server).doc(callee.id).update({ status: 'suspended' });
 
     await expect(startCall(server, caller, conversation)).rejects.toMatchObject({
-      code: 'friend_unavailable',
+      code: 'callee_unavailable',
     });
   });
 

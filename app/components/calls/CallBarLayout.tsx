@@ -22,7 +22,7 @@ function CallBar({ call }: { call: DeviceCall }): ReactNode {
     <SafeAreaView edges={BAR_EDGES} style={styles.bar}>
       <StatusBar barStyle="light-content" />
       <Touchable
-        aria-label={t('call.return', { name: call.partnerName })}
+        aria-label={t('call.return', { name: call.partnerName, status })}
         onPress={() => navigation.navigate('Call', undefined, { pop: true })}
         style={styles.button}
       >

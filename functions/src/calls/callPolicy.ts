@@ -11,7 +11,7 @@ import type { ServerContext } from '../core/context';
 export async function findCallRefusal(
   context: ServerContext,
   { caller_id, callee_id }: Pick<Call, 'caller_id' | 'callee_id'>,
-): Promise<'friends_only' | 'friend_unavailable' | null> {
+): Promise<'friends_only' | 'callee_unavailable' | null> {
   const [friendship, ...users] = await Promise.all([
     getFriendships(context).doc(getFriendshipId(caller_id, callee_id)).get(),
     getUsers(context).doc(caller_id).get(),
@@ -20,7 +20,7 @@ export async function findCallRefusal(
   if (friendship.data()?.state !== 'accepted') {
     return 'friends_only';
   }
-  return users.every(user => user.data()?.status === 'active') ? null : 'friend_unavailable';
+  return users.every(user => user.data()?.status === 'active') ? null : 'callee_unavailable';
 }
 
 export function issueIceSettings(

@@ -53,7 +53,7 @@ async function requireCallee(
   ]);
   const user = callee.data();
   if (refusal || !user) {
-    throw new OperationError(refusal ?? 'friend_unavailable');
+    throw new OperationError(refusal ?? 'callee_unavailable');
   }
   return { id: calleeId, user };
 }
