@@ -1,5 +1,6 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 import { LOCALES, type Locale } from '../../domain/catalog';
+import ar from './locales/ar.json';
 import { en } from './locales/en';
 
 declare module 'i18next' {
@@ -15,7 +16,7 @@ export function createI18n(): I18n {
   void i18n.init({
     lng: DEFAULT_LOCALE,
     fallbackLng: DEFAULT_LOCALE,
-    resources: { en: { translation: en } },
+    resources: { en: { translation: en }, ar: { translation: ar } },
     initAsync: false,
     // React Native renders strings as text, so HTML escaping would corrupt names.
     interpolation: { escapeValue: false },
