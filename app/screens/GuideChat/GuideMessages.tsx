@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { MessageList } from '../../components/chat/MessageList';
 import { TypingDots } from '../../components/chat/TypingDots';
 import { LoadingState } from '../../components/LoadingState';
@@ -27,6 +28,14 @@ export function GuideMessages(): ReactNode {
   const isOnline = useIsOnline();
   const { messages, isLoaded, hasFailed, paging, isAwaitingAnswer, hasUnsentCrisis } =
     useGuideMessages();
+  const endsWithCrisis = hasUnsentCrisis || messages.at(-1)?.event === 'crisis_resources';
+
+  // On a small phone, the keyboard leaves too little space for the helplines.
+  useEffect(() => {
+    if (endsWithCrisis) {
+      Keyboard.dismiss();
+    }
+  }, [endsWithCrisis]);
 
   if (!isLoaded && messages.length === 0) {
     return <LoadingState error={hasFailed} />;

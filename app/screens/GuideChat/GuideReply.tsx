@@ -10,7 +10,7 @@ export function GuideReply({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation();
   return (
     // One element, so that a screen reader cannot read the reply without its label.
-    <View accessible testID="guide-reply">
+    <View accessible tabIndex={0} testID="guide-reply">
       <Bubble author="guide" timeMs={message.created_at}>
         <View style={styles.label}>
           <Icon name="sparkles" size={13} color="guideText" />
