@@ -1,4 +1,9 @@
-import type { DocumentReference, Timestamp, WriteResult } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  Firestore,
+  Timestamp,
+  WriteResult,
+} from 'firebase-admin/firestore';
 import { SECOND_MS } from '../../../domain/time';
 import { getCollection, getTimestamp, type Stored } from '../core/collections';
 import { tryWrite } from '../core/conflicts';
@@ -18,6 +23,17 @@ export interface Lease {
   updateTime: Timestamp;
 }
 
+/** The lease write that this process has in flight, by pool id. */
+type PendingAcquisitions = Map<string, Promise<Lease | null>>;
+
+const pendingAcquisitionsByDatabase = new WeakMap<Firestore, PendingAcquisitions>();
+
+function getPendingAcquisitions(db: Firestore): PendingAcquisitions {
+  const acquisitions: PendingAcquisitions = pendingAcquisitionsByDatabase.get(db) ?? new Map();
+  pendingAcquisitionsByDatabase.set(db, acquisitions);
+  return acquisitions;
+}
+
 async function confirmLease(ref: Lease['ref'], write: Promise<WriteResult>): Promise<Lease | null> {
   return (await tryWrite(write)) ? { ref, updateTime: (await write).writeTime } : null;
 }
@@ -31,16 +47,33 @@ export function renewLease(context: ServerContext, lease: Lease): Promise<Lease 
   return confirmLease(lease.ref, write);
 }
 
-/** Returns null if another invocation holds an unexpired lease on the pool. */
+/**
+ * Returns null if another invocation holds an unexpired lease on the pool. A process sends one lease
+ * write at a time: in a burst, a write from every invocation would queue on the document's lock.
+ */
 export async function acquireLease(context: ServerContext, poolId: string): Promise<Lease | null> {
   const ref = getCollection<LeaseDocument>(context, 'match_leases').doc(poolId);
   const snapshot = await ref.get();
   const existing = snapshot.data();
-  if (!existing || !snapshot.updateTime) {
-    return confirmLease(ref, ref.create({ expires_at: getTimestamp(context, LEASE_TTL_MS) }));
+  if (existing && existing.expires_at.toMillis() > context.clock.now()) {
+    return null;
   }
-  const isExpired = existing.expires_at.toMillis() <= context.clock.now();
-  return isExpired ? renewLease(context, { ref, updateTime: snapshot.updateTime }) : null;
+
+  const pendingAcquisitions = getPendingAcquisitions(context.db);
+  const concurrentAcquisition = pendingAcquisitions.get(poolId);
+  if (concurrentAcquisition) {
+    return (await concurrentAcquisition) ? null : acquireLease(context, poolId);
+  }
+
+  const acquisition = snapshot.updateTime
+    ? renewLease(context, { ref, updateTime: snapshot.updateTime })
+    : confirmLease(ref, ref.create({ expires_at: getTimestamp(context, LEASE_TTL_MS) }));
+  pendingAcquisitions.set(poolId, acquisition);
+  try {
+    return await acquisition;
+  } finally {
+    pendingAcquisitions.delete(poolId);
+  }
 }
 
 /** Does nothing if another invocation has taken the lease over. */

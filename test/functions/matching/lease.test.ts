@@ -1,6 +1,7 @@
 import { acquireLease, LEASE_TTL_MS, releaseLease } from '../../../functions/src/matching/lease';
 import { MATCHER_TIME_LIMIT_MS } from '../../../functions/src/matching/runMatcher';
 import { PAGE_SIZE } from '../../../functions/src/matching/scanPool';
+import { countDocuments } from '../../bench/support/countDocuments';
 import { createMember } from '../../support/factories';
 import { ManualClock } from '../../support/manualClock';
 import {
@@ -82,6 +83,23 @@ describe('a holder that outlives its lease', () => {
 
     expect(await acquireLease(server, 'pool')).toBeNull();
   });
+});
+
+test('one of many simultaneous callers acquires the lease', async () => {
+  const leases = await Promise.all(Array.from({ length: 50 }, () => acquireLease(server, 'pool')));
+
+  expect(leases.filter(lease => lease !== null)).toHaveLength(1);
+});
+
+test('callers in one process who all read a free lease send one write', async () => {
+  const freeLeaseSnapshots = await server.db.getAll(server.db.doc('match_leases/pool'));
+  jest.spyOn(server.db, 'getAll').mockResolvedValue(freeLeaseSnapshots);
+
+  const { writeCount } = await countDocuments(server.db, () =>
+    Promise.all([acquireLease(server, 'pool'), acquireLease(server, 'pool')]),
+  );
+
+  expect(writeCount).toBe(1);
 });
 
 test('a holder releases the lease after a failed commit', async () => {
