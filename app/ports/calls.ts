@@ -46,7 +46,7 @@ export interface SessionDescription {
   sdp: string;
 }
 
-export interface IceCandidate {
+interface IceCandidate {
   candidate?: string;
   sdpMid?: string | null;
   sdpMLineIndex?: number | null;

@@ -3,7 +3,7 @@ import { SECOND_MS } from '../time';
 import type { SharedByMembers } from './conversation';
 
 export const CALL_STATES = ['ringing', 'active', 'ended', 'missed', 'declined'] as const;
-export type CallState = (typeof CALL_STATES)[number];
+type CallState = (typeof CALL_STATES)[number];
 
 export const CALL_END_REASONS = ['hung_up', 'connection_lost'] as const;
 export type CallEndReason = (typeof CALL_END_REASONS)[number];

@@ -83,7 +83,10 @@ describe('a call push', () => {
   test('rings without confirmation if the server is slow', async () => {
     const { callee, callId, push } = await createUndeliveredCall();
     const device = await createCallDevice(server, callee);
-    device.callOperation.mockReturnValueOnce(new Promise(() => {}));
+    device.callOperation.mockImplementationOnce(async (name, input) => {
+      await device.waitForPhase('incoming');
+      return server.call(callee.id, name, input);
+    });
 
     const delivery = device.controller.receiveCall(push);
     await device.clock.waitForTimer();

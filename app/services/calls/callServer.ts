@@ -19,7 +19,7 @@ const SERVER_END_CAUSES: EndCause[] = ['remote_ended', 'missed', 'answered_elsew
 
 export type CallStatus = OperationOutput<'getCallStatus'>;
 
-export function isTransientError(error: unknown): boolean {
+function isTransientError(error: unknown): boolean {
   return hasErrorCode(error, 'offline', 'server_unavailable');
 }
 

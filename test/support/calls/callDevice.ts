@@ -7,6 +7,7 @@ import { createAppStore } from '../../../app/redux/store';
 import { startCallController } from '../../../app/services/calls/callController';
 import type { MemberSession } from '../../../app/services/session/memberSession';
 import type { SessionManager } from '../../../app/services/session/sessionManager';
+import { OperationError } from '../../../domain/errors';
 import type { OperationName } from '../../../domain/operations';
 import { createDevice, type TestMember } from '../factories';
 import { ManualClock } from '../manualClock';
@@ -23,7 +24,7 @@ const apiMocks: jest.Mock[] = [];
 export async function stopCallDevices() {
   const stoppedMocks = apiMocks.splice(0);
   const requests = stoppedMocks.flatMap(({ mock }) => mock.results.map(({ value }) => value));
-  stoppedMocks.forEach(apiMock => apiMock.mockReturnValue(new Promise(() => {})));
+  stoppedMocks.forEach(apiMock => apiMock.mockRejectedValue(new OperationError('offline')));
   await Promise.allSettled(requests);
 }
 

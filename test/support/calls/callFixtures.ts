@@ -13,7 +13,7 @@ import type { createServerActions } from '../serverActions';
 type Server = ServerContext & ReturnType<typeof createServerActions>;
 
 /** The installation that the helpers below use for every member. */
-export const INSTALLATION_ID = 'phone';
+const INSTALLATION_ID = 'phone';
 
 /** Creates a new friend of `callee`. */
 export async function createCaller(
