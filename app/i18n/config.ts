@@ -1,7 +1,11 @@
-import { createInstance, type i18n as I18n } from 'i18next';
+import { createInstance, type i18n as I18n, type ResourceLanguage } from 'i18next';
 import { LOCALES, type Locale } from '../../domain/catalog';
 import ar from './locales/ar.json';
+import bn from './locales/bn.json';
 import { en } from './locales/en';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import hi from './locales/hi.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,12 +15,21 @@ declare module 'i18next' {
 
 const DEFAULT_LOCALE: Locale = 'en';
 
+const RESOURCES: Record<Locale, ResourceLanguage> = {
+  en: { translation: en },
+  hi: { translation: hi },
+  es: { translation: es },
+  fr: { translation: fr },
+  ar: { translation: ar },
+  bn: { translation: bn },
+};
+
 export function createI18n(): I18n {
   const i18n = createInstance();
   void i18n.init({
     lng: DEFAULT_LOCALE,
     fallbackLng: DEFAULT_LOCALE,
-    resources: { en: { translation: en }, ar: { translation: ar } },
+    resources: RESOURCES,
     initAsync: false,
     // React Native renders strings as text, so HTML escaping would corrupt names.
     interpolation: { escapeValue: false },
