@@ -24,7 +24,13 @@ test('any order of deliveries, with repeats, leaves the newest messages in order
 });
 
 test("only the partner's messages after the read position are unread", () => {
-  const recent = [buildMessage(2), buildMessage(4), buildMessage(6, 'me'), buildMessage(8, null)];
+  const recent = [buildMessage(2), buildMessage(4), buildMessage(8, null)];
 
   expect(countUnreadMessages(recent, 'me', 1)).toBe(1);
+});
+
+test('a message that the member has replied to is not unread', () => {
+  const recent = [buildMessage(2), buildMessage(4, 'me'), buildMessage(6)];
+
+  expect(countUnreadMessages(recent, 'me', 0)).toBe(1);
 });

@@ -22,16 +22,14 @@ export function insertRecentMessage(
   return updated.includes(message) ? updated : null;
 }
 
-/** Counts the partner's messages after `readPositionMs`. System messages do not count. */
+/** Counts the partner's messages after both `readPositionMs` and the member's own last message. */
 export function countUnreadMessages(
   recentMessages: RecentMessage[],
   userId: string,
   readPositionMs: number,
 ): number {
-  return recentMessages.filter(
-    message =>
-      message.sender_id !== null &&
-      message.sender_id !== userId &&
-      message.created_ms > readPositionMs,
-  ).length;
+  const lastOwnIndex = recentMessages.map(message => message.sender_id).lastIndexOf(userId);
+  return recentMessages
+    .slice(lastOwnIndex + 1)
+    .filter(message => message.sender_id !== null && message.created_ms > readPositionMs).length;
 }

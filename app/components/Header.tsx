@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
+import markImage from '../assets/mark.png';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -40,10 +41,15 @@ export function Header({ title, onBack, children }: HeaderProps): ReactNode {
 }
 
 /** The header of a tab, or of a screen with nothing to go back to. */
-export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+export function TabHeader({
+  title,
+  hasMark = false,
+  children,
+}: PropsWithChildren<{ title: string; hasMark?: boolean }>): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.header, styles.tabHeader]}>
+      {hasMark && <Image aria-hidden source={markImage} style={styles.mark} />}
       <AppText variant="title" role="heading" style={styles.title}>
         {title}
       </AppText>
@@ -64,5 +70,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.background,
   },
   tabHeader: { paddingStart: 16 },
+  mark: { width: 34, height: 34, marginEnd: 8 },
   title: { flex: 1 },
 }));

@@ -5,7 +5,6 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastHost } from '../components/ToastHost';
 import { useAppearance } from '../context/AppearanceContext';
-import { DialogProvider } from '../context/DialogContext';
 import { MemberSessionContext, useServices } from '../context/ServicesContext';
 import { CrashScreen } from '../screens/Crash/CrashScreen';
 import { createQueryClient } from '../services/queries/createQueryClient';
@@ -31,10 +30,8 @@ function SessionRoot(): ReactNode {
       client={session?.queryClient ?? signedOutQueryClient}
     >
       <MemberSessionContext value={session}>
-        <DialogProvider>
-          {session ? <SignedInNavigator /> : <SignedOutNavigator />}
-          <ToastHost />
-        </DialogProvider>
+        {session ? <SignedInNavigator /> : <SignedOutNavigator />}
+        <ToastHost />
       </MemberSessionContext>
     </QueryClientProvider>
   );

@@ -36,7 +36,11 @@ function renderNavigator(user: User | null): ReactNode {
 export function SignedInNavigator(): ReactNode {
   const { data: user, hasFailed } = useLiveQuery(createUserQuery(useSession()));
   if (user === undefined) {
-    return <AccountLoadingScreen hasFailed={hasFailed} />;
+    return (
+      <ThemedNavigationContainer>
+        <AccountLoadingScreen hasFailed={hasFailed} />
+      </ThemedNavigationContainer>
+    );
   }
   return <UserContext value={user}>{renderNavigator(user)}</UserContext>;
 }

@@ -1,7 +1,9 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useAppearance } from '../context/AppearanceContext';
+import { DialogProvider } from '../context/DialogContext';
 
+/** A dialog closes together with its navigator, for example at a suspension. */
 export function ThemedNavigationContainer({ children }: PropsWithChildren): ReactNode {
   const { colors, isDark, direction } = useAppearance();
   const theme = useMemo(
@@ -21,7 +23,7 @@ export function ThemedNavigationContainer({ children }: PropsWithChildren): Reac
   );
   return (
     <NavigationContainer theme={theme} direction={direction}>
-      {children}
+      <DialogProvider>{children}</DialogProvider>
     </NavigationContainer>
   );
 }

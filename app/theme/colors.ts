@@ -57,7 +57,7 @@ export const darkColors: Palette = {
   text: '#FFFFFF',
   textSecondary: '#B0B3C7',
   primaryText: '#6FA8EA',
-  primaryTint: '#1A2C52',
+  primaryTint: '#14264C',
   dangerText: '#F58582',
   dangerTint: '#3D2233',
   successText: '#66BB6A',

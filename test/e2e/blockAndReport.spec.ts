@@ -26,7 +26,7 @@ test('check 9: a block hides the conversation, and the next message shows "Can\'
   await openConversation(partnerPhone, member);
   await openConversation(phone, partner);
 
-  await getButton(phone, `${partner.display_name}, open profile`).click();
+  await getButton(phone, partner.display_name).click();
   await getButton(phone, 'Block').click();
   await pressDialogButton(phone, 'Block');
 

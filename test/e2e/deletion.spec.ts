@@ -23,7 +23,7 @@ test('check 12: typing DELETE signs the member out, and their friend sees "Delet
   await expect(getButton(phone, 'Sign in with e-mail')).toBeVisible();
   await openConversation(friendPhone, { display_name: 'Deleted user' });
   await server.runSweep('purgeDeletedAccounts');
-  await expect(getButton(friendPhone, 'Deleted user, open profile')).toBeVisible();
+  await expect(getButton(friendPhone, 'Deleted user')).toBeVisible();
   await expect(getMessage(friendPhone, 'See you')).toBeVisible();
   await getButton(friendPhone, 'Back').click();
   await openTab(friendPhone, 'Friends');

@@ -51,8 +51,8 @@ test('check 3: two teens with the same intent are taken to one new conversation'
 
   await Promise.all(phones.map(phone => getButton(phone, 'Find someone').click()));
 
-  await expect(getButton(phones[0], `${teens[1].display_name}, open profile`)).toBeVisible();
-  await expect(getButton(phones[1], `${teens[0].display_name}, open profile`)).toBeVisible();
+  await expect(getButton(phones[0], teens[1].display_name)).toBeVisible();
+  await expect(getButton(phones[1], teens[0].display_name)).toBeVisible();
   const { docs } = await server.db
     .collection('conversations')
     .where('member_ids', 'array-contains', teens[0].id)
@@ -126,7 +126,7 @@ test('a match made on another screen is offered in a toast', async ({ server, op
   await server.call(other.id, 'startSearch', { intent: 'company' });
   await phone.page.getByRole('button', { name: /^We found someone/ }).click();
 
-  await expect(getButton(phone, `${other.display_name}, open profile`)).toBeVisible();
+  await expect(getButton(phone, other.display_name)).toBeVisible();
 });
 
 test('a match made while the app is closed arrives as a notification', async ({
@@ -142,7 +142,7 @@ test('a match made while the app is closed arrives as a notification', async ({
   await server.call(other.id, 'startSearch', { intent: 'company' });
   await phone.banners.filter({ hasText: 'We found someone' }).click();
 
-  await expect(getButton(phone, `${other.display_name}, open profile`)).toBeVisible();
+  await expect(getButton(phone, other.display_name)).toBeVisible();
 });
 
 test('searching offline says "You\'re offline"', async ({ server, openPhone }) => {

@@ -68,7 +68,7 @@ export function ConversationHeader({
     <Header
       title={
         <Touchable
-          aria-label={t('conversation.openProfile', { name: partner.name })}
+          accessibilityHint={t('conversation.openProfile', { name: partner.name })}
           onPress={openProfile}
           style={styles.partner}
         >

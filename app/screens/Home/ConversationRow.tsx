@@ -25,17 +25,11 @@ export const ConversationRow = memo(function ConversationRowContent({
   const preview = useConversationPreview(conversation, partner.id);
   const time = formatListTime(conversation.last_message_at, nowMs);
   const isUnread = unreadCount > 0;
-  const labelParts = [
-    partner.name,
-    ...(isUnread ? [t('home.unread', { count: unreadCount })] : []),
-    preview.text,
-    time,
-  ];
 
   return (
     <Touchable
       testID="conversation-row"
-      aria-label={labelParts.join(', ')}
+
       onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
       style={styles.row}
     >
@@ -59,7 +53,12 @@ export const ConversationRow = memo(function ConversationRowContent({
           >
             {preview.text}
           </AppText>
-          {isUnread && <Badge text={formatBadgeCount(unreadCount)} />}
+          {isUnread && (
+            <Badge
+              label={t('home.unread', { count: unreadCount })}
+              text={formatBadgeCount(unreadCount)}
+            />
+          )}
         </View>
       </View>
     </Touchable>

@@ -31,7 +31,7 @@ export function HomeScreen(): ReactNode {
   }, [isEmpty, loadMore]);
 
   return (
-    <Screen header={<TabHeader title={t('common.appName')} />}>
+    <Screen header={<TabHeader hasMark title={t('common.appName')} />}>
       <FlashList
         data={items}
         keyExtractor={item => item.conversation.id}

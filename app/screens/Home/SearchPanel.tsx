@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { Intent } from '../../../domain/catalog';
 import type { MatchRequest } from '../../../domain/documents/matchRequest';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Chip, ChipGroup } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
 import { INTENT_ICONS } from '../../components/intentIcons';
 import { Notice } from '../../components/Notice';
 import { useFormatters } from '../../context/AppearanceContext';
@@ -52,6 +52,7 @@ function NewSearch({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const styles = useStyles();
   const { intents } = useUser();
   const isOnline = useIsOnline();
   const showError = useErrorToast();
@@ -71,7 +72,14 @@ function NewSearch({
   return (
     <>
       <AppText variant="heading">{t('home.prompt')}</AppText>
-      <ChipGroup role="radiogroup" aria-label={t('home.prompt')}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('home.prompt')}
+        showsHorizontalScrollIndicator={false}
+        style={styles.intentScroller}
+        contentContainerStyle={styles.intents}
+      >
         {intents.map(intent => (
           <Chip
             key={intent}
@@ -82,7 +90,7 @@ function NewSearch({
             onPress={() => setPressedIntent(intent)}
           />
         ))}
-      </ChipGroup>
+      </ScrollView>
       {hasExpired && (
         <Notice tone="warning" icon="time-outline" text={t('search.expiredMessage')} />
       )}
@@ -113,6 +121,8 @@ export function SearchPanel(): ReactNode {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  intentScroller: { marginHorizontal: -16 },
+  intents: { gap: 8, paddingHorizontal: 16 },
   panel: {
     gap: 14,
     margin: 16,

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
-import markImage from '../../assets/mark.png';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useLocaleMenu } from '../../hooks/useLocaleMenu';
@@ -16,17 +15,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   return (
     <Screen
       header={
-        <View style={styles.brand}>
-          <Image aria-hidden source={markImage} style={styles.mark} />
-          <AppText variant="title" role="heading" style={styles.name}>
-            {t('common.appName')}
-          </AppText>
+        <TabHeader hasMark title={t('common.appName')}>
           <IconButton
             icon="language-outline"
             label={t('settings.language')}
             onPress={showLocaleMenu}
           />
-        </View>
+        </TabHeader>
       }
       footer={
         <>
@@ -46,16 +41,3 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  brand: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingStart: 20,
-    paddingEnd: 10,
-    paddingTop: 12,
-  },
-  mark: { width: 40, height: 40 },
-  name: { flex: 1 },
-});

@@ -2,6 +2,7 @@ import { QueryObserver, skipToken } from '@tanstack/react-query';
 import { endBefore } from 'firebase/firestore';
 import type { Conversation } from '../../../domain/documents/conversation';
 import type { WithId } from '../../../domain/documents/withId';
+import { getGuideConversationId } from '../../../domain/guide/conversation';
 import { SECOND_MS } from '../../../domain/time';
 import type { Unsubscribe } from '../../ports/subscription';
 import { createSerialQueue, runDetached } from '../async';
@@ -56,10 +57,10 @@ export function startMessagePrefetch(session: SessionContext): Unsubscribe {
   let isStopped = false;
 
   async function prefetchConversations(conversations: WithId<Conversation>[]): Promise<void> {
-    pruneStoredHistories(
-      session,
-      conversations.map(({ id }) => id),
-    );
+    pruneStoredHistories(session, [
+      getGuideConversationId(session.userId),
+      ...conversations.map(({ id }) => id),
+    ]);
     for (const conversation of conversations) {
       if (!isStopped) {
         await prefetchConversation(session, conversation);
