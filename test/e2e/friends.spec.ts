@@ -146,7 +146,7 @@ test('a streak on Home opens its conversation', async ({ server, openPhone }) =>
   const { member, partner } = await createFriendsOnStreak(server);
   const phone = await openPhone({ member });
 
-  await phone.page.getByRole('button', { name: `3-day streak, ${partner.display_name}` }).click();
+  await phone.page.getByRole('button', { name: `3-day streak ${partner.display_name}` }).click();
 
   await expect(getComposer(phone)).toBeVisible();
 });

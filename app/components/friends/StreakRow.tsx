@@ -26,14 +26,14 @@ function StreakTile({ friendship, nowMs }: { friendship: Friendship; nowMs: numb
   const needsOwnMessage = waitingFor === 'self' || waitingFor === 'both';
   return (
     <Touchable
-      aria-label={[title, partner.name, detail].join(', ')}
+      accessibilityHint={detail}
       onPress={() =>
         navigation.navigate('Conversation', { conversationId: friendship.conversation_id })
       }
       style={styles.tile}
     >
       <Avatar userId={partner.id} name={partner.name} size={56} />
-      <View style={styles.count}>
+      <View role="img" aria-label={title} style={styles.count}>
         <StreakLabel dayCount={dayCount} text={formatNumber(dayCount)} />
       </View>
       <AppText variant="small" isBold numberOfLines={1}>
