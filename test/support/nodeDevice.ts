@@ -6,14 +6,13 @@ import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import type { FirebaseClient } from '../../app/ports/firebase';
 import type { PushGateway } from '../../app/ports/pushGateway';
 import { runDetached } from '../../app/services/async';
-import type { MemberSession } from '../../app/services/session/memberSession';
-import type { SessionManager } from '../../app/services/session/sessionManager';
 import { startAppServices } from '../../app/services/startAppServices';
 import { getOrigin, HOST, PORTS } from '../../dev/addresses';
 import { DEV_FIREBASE_OPTIONS } from '../../dev/appSettings';
 import type { Clock } from '../../domain/time';
 import { createFakeCallPorts } from './calls/createFakeCallPorts';
 import { createProcessClock, createProcessStorage, STATELESS_PORTS } from './nodeDevicePorts';
+import { waitForState } from './nodeDeviceWaits';
 import type { TestServer } from './testServer';
 
 type Backend = Pick<TestServer, 'projectId' | 'auth' | 'pushSender' | 'mediaStorage'> & {
@@ -38,17 +37,6 @@ function createFirebaseClient(app: FirebaseApp, tcpPorts: TcpPorts): FirebaseCli
       return firestore;
     },
   };
-}
-
-function waitForSignIn(sessions: SessionManager) {
-  return new Promise<MemberSession>(resolve => {
-    sessions.subscribe(() => {
-      const { session } = sessions.getState();
-      if (session) {
-        resolve(session);
-      }
-    });
-  });
 }
 
 /** One member's phone without screens: the real services and Firebase clients, under the rules. */
@@ -99,7 +87,8 @@ export class NodeDevice {
         },
       },
     });
-    const session = await waitForSignIn(services.sessions);
+    const { sessions } = services;
+    await waitForState(sessions, () => sessions.getState().status === 'signed_in');
 
     /** Like a process kill, it runs none of the app's own teardown. */
     const killApp = async () => {
@@ -107,7 +96,7 @@ export class NodeDevice {
       this.networkListener = undefined;
       await deleteApp(firebaseApp);
     };
-    return { ...services, session, callPorts, killApp };
+    return { ...services, session: sessions.getState().session!, callPorts, killApp };
   }
 
   /** Like a real push service, it does not make the sender wait for the app. */
