@@ -24,6 +24,15 @@ const RESOURCES: Record<Locale, ResourceLanguage> = {
   bn: { translation: bn },
 };
 
+/**
+ * The default digits of Arabic vary by region and OS version. ar.json is written with 0-9, so
+ * formatted numbers use them too, and no sentence mixes two numbering systems.
+ */
+function applyNumberingSystem(languageTag: string): string {
+  const isArabic = resolveLocale([languageTag]) === 'ar';
+  return isArabic ? `${languageTag.replace(/-u-.*/, '')}-u-nu-latn` : languageTag;
+}
+
 export function createI18n(): I18n {
   const i18n = createInstance();
   void i18n.init({
@@ -34,6 +43,10 @@ export function createI18n(): I18n {
     // React Native renders strings as text, so HTML escaping would corrupt names.
     interpolation: { escapeValue: false },
   });
+  i18n.services.formatter?.addCached('number', language => {
+    const numberFormat = new Intl.NumberFormat(applyNumberingSystem(language ?? DEFAULT_LOCALE));
+    return (value: number) => numberFormat.format(value);
+  });
   return i18n;
 }
 
@@ -43,6 +56,11 @@ export function resolveLocale(languageTags: string[]): Locale {
     LOCALES.filter(locale => locale === tag.toLowerCase().split(/[-_]/)[0]),
   );
   return supportedLocales[0] ?? DEFAULT_LOCALE;
+}
+
+/** Returns the tag for dates and numbers in `locale`, with the region from `languageTags`. */
+export function resolveFormatTag(locale: Locale, languageTags: string[]): string {
+  return applyNumberingSystem(languageTags.find(tag => tag.startsWith(`${locale}-`)) ?? locale);
 }
 
 export function getLayoutDirection(locale: Locale): 'ltr' | 'rtl' {
