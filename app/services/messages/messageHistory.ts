@@ -3,9 +3,14 @@ import type { WithId } from '../../../domain/documents/withId';
 
 export const MESSAGE_PAGE_SIZE = 30;
 
+export interface HistoryMessage extends WithId<Message> {
+  /** The server has not confirmed this device's write. It can fail, and `created_at` is an estimate. */
+  isPending?: boolean;
+}
+
 /** A run of consecutive messages, oldest first, that ends with the newest. */
 export interface MessageHistory {
-  messages: WithId<Message>[];
+  messages: HistoryMessage[];
   hasOlder: boolean;
 }
 

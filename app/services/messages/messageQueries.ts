@@ -11,6 +11,7 @@ import {
   startAfter,
   Timestamp,
   type CollectionReference,
+  type DocumentSnapshot,
   type Query,
   type QueryConstraint,
 } from 'firebase/firestore';
@@ -23,6 +24,7 @@ import {
   mergeNewestPage,
   MESSAGE_PAGE_SIZE,
   prependOlderPage,
+  type HistoryMessage,
   type MessageHistory,
 } from './messageHistory';
 import { getStoredHistory, saveStoredHistory, type HistoryVersion } from './storedHistory';
@@ -48,6 +50,10 @@ function buildPageQuery(
   );
 }
 
+function decodeMessage(snapshot: DocumentSnapshot): HistoryMessage {
+  return { ...decodeDocument<Message>(snapshot), isPending: snapshot.metadata.hasPendingWrites };
+}
+
 export function buildCursorValues(message: WithId<Message>): [Timestamp, string] {
   return [Timestamp.fromMillis(message.created_at), message.id];
 }
@@ -57,9 +63,9 @@ export async function fetchMessagePage(
   session: SessionContext,
   conversationId: string,
   ...cursors: QueryConstraint[]
-): Promise<WithId<Message>[]> {
+): Promise<HistoryMessage[]> {
   const snapshot = await getDocsFromServer(buildPageQuery(session, conversationId, ...cursors));
-  return snapshot.docs.map(decodeDocument<Message>).reverse();
+  return snapshot.docs.map(decodeMessage).reverse();
 }
 
 export async function fetchMessage(
@@ -95,14 +101,18 @@ export function createHistoryQuery(
   return {
     queryKey,
     subscribe: ({ onData, onError }) =>
-      watchQuery<Message>(buildPageQuery(session, conversation.id), {
-        onData(newestFirst) {
-          const page = newestFirst.reverse();
-          onData(mergeNewestPage(session.queryClient.getQueryData(queryKey), page));
-          saveStoredHistory(session, conversation, page);
+      watchQuery<Message>(
+        buildPageQuery(session, conversation.id),
+        {
+          onData(newestFirst) {
+            const page = newestFirst.reverse();
+            onData(mergeNewestPage(session.queryClient.getQueryData(queryKey), page));
+            saveStoredHistory(session, conversation, mergeNewestPage(undefined, page));
+          },
+          onError,
         },
-        onError,
-      }),
+        decodeMessage,
+      ),
   };
 }
 

@@ -19,12 +19,9 @@ async function prefetchConversation(
   session: SessionContext,
   conversation: WithId<Conversation>,
 ): Promise<void> {
-  const { outbox, runtime } = session.store.getState();
+  const { runtime } = session.store.getState();
   const stored = getStoredHistory(session, conversation);
-  // An unacknowledged message has only an estimated time, so it cannot serve as the cursor.
-  const messages = (stored?.messages ?? []).filter(
-    message => !outbox.some(entry => entry.id === message.id),
-  );
+  const messages = stored?.messages ?? [];
   const lastMessageId = conversation.last_message?.id;
   const isCurrent =
     stored && (!lastMessageId || messages.some(message => message.id === lastMessageId));
@@ -37,11 +34,12 @@ async function prefetchConversation(
   const newerMessages = await fetchMessagePage(session, conversation.id, ...cursors);
   // The conversation's own listener may have stored a newer page during the fetch.
   if (getStoredHistory(session, conversation) === stored) {
-    saveStoredHistory(
-      session,
-      conversation,
-      [...messages, ...newerMessages].slice(-MESSAGE_PAGE_SIZE),
-    );
+    // Messages can be missing between the stored ones and a full page.
+    const history =
+      newerMessages.length === MESSAGE_PAGE_SIZE
+        ? { messages: newerMessages, hasOlder: true }
+        : { messages: [...messages, ...newerMessages], hasOlder: stored?.hasOlder ?? false };
+    saveStoredHistory(session, conversation, history);
   }
 }
 

@@ -1,10 +1,9 @@
 /** The newest page of each recent conversation, persisted for offline reading. */
 import type { Conversation } from '../../../domain/documents/conversation';
-import type { Message } from '../../../domain/documents/message';
 import type { WithId } from '../../../domain/documents/withId';
 import type { SessionContext } from '../serviceContext';
 import { buildPersistedKey } from '../queries/persistQueries';
-import { mergeNewestPage, type MessageHistory } from './messageHistory';
+import { MESSAGE_PAGE_SIZE, type MessageHistory } from './messageHistory';
 
 export type HistoryVersion = Pick<WithId<Conversation>, 'id' | 'history_revision'>;
 
@@ -27,15 +26,20 @@ export function getStoredHistory(
   return stored?.revision === conversation.history_revision ? stored.history : undefined;
 }
 
+/** Omits pending messages, because no listener corrects the stored copy after it detaches. */
 export function saveStoredHistory(
   { queryClient }: SessionContext,
   conversation: HistoryVersion,
-  page: WithId<Message>[],
+  history: MessageHistory,
 ): void {
+  const messages = history.messages.filter(message => !message.isPending);
   queryClient.setQueryData<StoredHistory>(buildPersistedKey(KEY_NAME, conversation.id), {
     conversationId: conversation.id,
     revision: conversation.history_revision,
-    history: mergeNewestPage(undefined, page),
+    history: {
+      messages: messages.slice(-MESSAGE_PAGE_SIZE),
+      hasOlder: history.hasOlder || messages.length > MESSAGE_PAGE_SIZE,
+    },
   });
 }
 

@@ -53,9 +53,10 @@ export function watchDocument<Document>(
 export function watchQuery<Document>(
   query: Query,
   observer: Observer<WithId<Document>[]>,
+  decode: (snapshot: DocumentSnapshot) => WithId<Document> = decodeDocument,
 ): Unsubscribe {
   const onNext = skipUntilSynced<QuerySnapshot>(snapshot =>
-    observer.onData(snapshot.docs.map(decodeDocument<Document>)),
+    observer.onData(snapshot.docs.map(decode)),
   );
   return onSnapshot(query, LISTEN_OPTIONS, onNext, observer.onError);
 }
