@@ -10,6 +10,7 @@ export const PORTS = {
   firestore: firebaseConfig.emulators.firestore.port,
   firestoreWebSocket: firebaseConfig.emulators.firestore.websocketPort,
   functions: firebaseConfig.emulators.functions.port,
+  hub: firebaseConfig.emulators.hub.port,
   standIns: 5174,
   preview: 5173,
 };

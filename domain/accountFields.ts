@@ -101,5 +101,3 @@ export const topicsSchema = z
   });
 
 export type PrivateDetails = z.output<typeof privateDetailsSchema>;
-export type PublicDetails = z.output<typeof publicDetailsSchema>;
-export type Topics = z.output<typeof topicsSchema>;

@@ -1,6 +1,8 @@
 import {
+  DataSet,
   englishDataset,
   englishRecommendedTransformers,
+  pattern,
   RegExpMatcher,
   type MatchPayload,
 } from 'obscenity';
@@ -17,8 +19,12 @@ const NON_ENGLISH_WORDS = new Set(
   ].flatMap(words => splitWords(foldText(words))),
 );
 
+const dataset = new DataSet()
+  .addAll(englishDataset)
+  .addPhrase(phrase => phrase.addPattern(pattern`masturbat`));
+
 const englishMatcher = new RegExpMatcher({
-  ...englishDataset.build(),
+  ...dataset.build(),
   ...englishRecommendedTransformers,
 });
 
@@ -26,9 +32,9 @@ const englishMatcher = new RegExpMatcher({
 // so they count only as a whole word or with the affixes of an English compound.
 const UNAMBIGUOUS_TERM =
   /fu+ck|n[i1]gg|b[i1]tch|wh[o0]re|puss[yi]|fagg|d[i1]ldo|porno|masturbat|ejaculat|orgasm/;
-const COMPOUND_PREFIX = /^(x|big|huge|hard|hot|my|your|ur|suck|bull|horse|dog|dip|dumb|jack|fat)*$/;
+const COMPOUND_PREFIX = /^(big|huge|hard|hot|my|your|ur|suck|bull|horse|dog|dip|dumb|jack|fat)*$/;
 const COMPOUND_SUFFIX =
-  /^(x|s|z|e|y|ies|t?ty|t?ed|t?er|t?ing?|head|hole|face|bag|wad|sucker|licker|lover|pic|boy|girl|lord)*$/;
+  /^(s|z|e|y|ies|t?ty|t?ed|t?er|t?ing?|head|hole|face|bag|wad|sucker|licker|lover|pic|boy|girl|lord)*$/;
 
 function isObsceneInContext(text: string, { startIndex, endIndex }: MatchPayload): boolean {
   const prefix =
@@ -45,8 +51,8 @@ function isObsceneInContext(text: string, { startIndex, endIndex }: MatchPayload
 }
 
 export function containsObscenity(text: string): boolean {
-  // A number on its own is not leetspeak.
-  const foldedText = foldText(text).replace(/\b\d+\b/g, ' ');
+  // A number on its own is not leetspeak, and "xx" around a name is decoration.
+  const foldedText = foldText(text).replace(/\b\d+\b|\bxx|xx\b/g, ' ');
   return (
     englishMatcher.getAllMatches(foldedText).some(match => isObsceneInContext(foldedText, match)) ||
     splitWords(foldedText).some(word => NON_ENGLISH_WORDS.has(word))

@@ -2,7 +2,7 @@ import { createContext, use, useMemo, type PropsWithChildren, type ReactNode } f
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import type { Locale } from '../../domain/catalog';
-import { getLayoutDirection, resolveLocale } from '../i18n/config';
+import { getLayoutDirection, resolveFormatTag, resolveLocale } from '../i18n/config';
 import { createFormatters, type Formatters } from '../i18n/formatters';
 import { useStoreSelector } from '../redux/hooks';
 import { darkColors, lightColors, type Palette } from '../theme/colors';
@@ -27,7 +27,7 @@ export function AppearanceProvider({
   const themeMode = useStoreSelector(state => state.device.themeMode);
   const isDark = (themeMode === 'system' ? systemScheme : themeMode) === 'dark';
   const locale = resolveLocale([i18n.language]);
-  const formatTag = languageTags.find(tag => tag.startsWith(`${locale}-`)) ?? locale;
+  const formatTag = resolveFormatTag(locale, languageTags);
 
   const appearance = useMemo(
     () => ({

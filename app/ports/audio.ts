@@ -13,7 +13,7 @@ export interface AudioRecorder {
   stopRecording(): Promise<LocalFile>;
 }
 
-export interface PlaybackListener {
+interface PlaybackListener {
   onProgress(positionMs: number): void;
   onEnded(): void;
 }

@@ -9,7 +9,7 @@ import {
 } from './queryShape';
 
 /** The body of any Firestore request. Only queries and aggregations have one of these fields. */
-export interface FirestoreRequest {
+interface FirestoreRequest {
   structuredQuery?: StructuredQuery;
   structuredAggregationQuery?: { structuredQuery: StructuredQuery };
 }

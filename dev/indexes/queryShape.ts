@@ -1,4 +1,4 @@
-export type Direction = 'ASCENDING' | 'DESCENDING';
+type Direction = 'ASCENDING' | 'DESCENDING';
 
 interface FieldCondition {
   field: { fieldPath: string };

@@ -76,6 +76,7 @@ function killIfRunning(pid: number): void {
 export async function startEmulators(options: EmulatorOptions = {}): Promise<void> {
   assertEmulatorPrerequisites();
   await assertPortsAvailable([
+    PORTS.hub,
     PORTS.auth,
     PORTS.firestore,
     PORTS.firestoreWebSocket,

@@ -2,8 +2,8 @@ import { serverTimestamp, where, type QueryConstraint } from 'firebase/firestore
 import { DEFAULT_PREFERENCES } from '../../domain/documents/user';
 import { buildDevice, buildSignal, buildTextMessage } from './support';
 
-export const OWNER_ID = 'owner';
-export const PARTNER_ID = 'partner';
+const OWNER_ID = 'owner';
+const PARTNER_ID = 'partner';
 
 /** The last three have the owner's id, so only their status or sign-in method can deny them. */
 export const ACTORS = {

@@ -13,7 +13,7 @@ export interface Draft {
 }
 
 /** Drafts by conversation id. */
-export type DraftsState = Record<string, Draft>;
+type DraftsState = Record<string, Draft>;
 
 const EMPTY_DRAFT: Draft = { text: '', replyToId: null, correction: null, recording: null };
 const initialState: DraftsState = {};

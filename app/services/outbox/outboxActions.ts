@@ -11,7 +11,7 @@ import type { SessionContext } from '../serviceContext';
 import { getMessagesRef } from '../messages/messageQueries';
 import { buildEntryMediaKey } from './buildOutgoingMessage';
 
-export function generateMessageId(session: SessionContext, conversationId: string): string {
+function generateMessageId(session: SessionContext, conversationId: string): string {
   return doc(getMessagesRef(session, conversationId)).id;
 }
 

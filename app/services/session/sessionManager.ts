@@ -9,7 +9,7 @@ import { persistDeviceState } from '../storage/persistStore';
 import { listKeys } from '../storage/recordStorage';
 import { MEMBER_KEY_PREFIX, startMemberSession, type MemberSession } from './memberSession';
 
-export type SessionState =
+type SessionState =
   | { status: 'loading' | 'signed_out'; session: null }
   | { status: 'signed_in'; session: MemberSession }
   /** The device's storage could not be read or cleared. */

@@ -11,7 +11,7 @@ const MAX_ATTEMPTS = 30;
 const BACKOFF_STEP_MS = 20;
 
 /** True if a write failed because its precondition (lastUpdateTime, create, update) did not hold. */
-export function isWriteConflict(error: unknown): boolean {
+function isWriteConflict(error: unknown): boolean {
   return (
     typeof error === 'object' &&
     error !== null &&

@@ -4,7 +4,7 @@ export interface UploadConstraints {
   expiresAt: number;
 }
 
-export interface ObjectHead {
+interface ObjectHead {
   sizeBytes: number;
   firstBytes: Uint8Array;
 }

@@ -1,24 +1,9 @@
 import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
-import type { DeviceContact } from '../../../app/ports/addressBook';
-import type { DeviceState } from '../../../dev/browser/device/deviceStore';
 import { connectToBackend, type Backend } from './backend';
 import { ConsoleErrors } from './consoleErrors';
+import { createPhoneContext, launchPhone, type PhoneOptions } from './launchPhone';
 import { logBrowserQueries } from './logBrowserQueries';
-import { Phone } from './phone';
-
-interface PhoneOptions {
-  /** Starts signed in as this member. Without it, the phone is a fresh install. */
-  member?: { id: string };
-  theme?: 'light' | 'dark';
-  /** A BCP 47 tag. */
-  locale?: string;
-  timeZone?: string;
-  width?: number;
-  height?: number;
-  /** Each is "granted" by default. "undetermined" shows the system prompt. */
-  permissions?: Partial<DeviceState['permissions']>;
-  contacts?: DeviceContact[];
-}
+import type { Phone } from './phone';
 
 interface TestFixtures {
   /** A ServerContext: pass it to the factories of test/support. */
@@ -64,37 +49,12 @@ export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
   openPhone: async ({ browser, server, consoleErrors, phones }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async (options = {}) => {
-      const {
-        theme = 'light',
-        locale = 'en-US',
-        timeZone = 'UTC',
-        width = 390,
-        height = 844,
-      } = options;
-      const context = await browser.newContext({
-        viewport: { width, height },
-        colorScheme: theme,
-        locale,
-        timezoneId: timeZone,
-        storageState: Phone.buildStorageState({
-          clockOffsetMs: server.clock.getOffset(),
-          contacts: options.contacts ?? [],
-          permissions: {
-            microphone: 'granted',
-            contacts: 'granted',
-            notifications: 'granted',
-            ...options.permissions,
-          },
-        }),
-      });
+      const context = await createPhoneContext(browser, server, options);
       contexts.push(context);
       consoleErrors.watchContext(context);
       logBrowserQueries(context);
 
-      const phone = new Phone(await context.newPage());
-      const customToken =
-        options.member && (await server.auth.createCustomToken(options.member.id));
-      await phone.launchApp({ customToken });
+      const phone = await launchPhone(context, server, options);
       phones.push(phone);
       return phone;
     });
