@@ -35,7 +35,10 @@ export function SearchRing({ elapsedMs }: { elapsedMs: number }): ReactNode {
   return (
     <View style={styles.container}>
       <View style={[StyleSheet.absoluteFill, styles.ring]} />
-      <Animated.View style={[StyleSheet.absoluteFill, styles.ring, styles.arc, rotationStyle]} />
+      <Animated.View
+        testID="search-ring"
+        style={[StyleSheet.absoluteFill, styles.ring, styles.arc, rotationStyle]}
+      />
       <Icon name="bulb" size={40} color="lamp" />
       <AppText role="timer" isBold maxFontSizeMultiplier={1.3} style={styles.timer}>
         {formatTimer(elapsedMs)}

@@ -73,7 +73,7 @@ export async function waitForRecordedAudio({ page }: Phone) {
 export async function readStoredMessages(server: Backend, conversationId: string) {
   const { docs } = await server.db
     .collection(`conversations/${conversationId}/messages`)
-    .orderBy('created_at')
+    .orderBy('created_at', 'desc')
     .get();
-  return docs.map(snapshot => snapshot.data());
+  return docs.map(snapshot => snapshot.data()).reverse();
 }

@@ -1,4 +1,5 @@
 import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
+import { createQueryLogger, observeRequests } from '../../../dev/indexes/queryLog';
 import { connectToBackend, type Backend } from './backend';
 import { ConsoleErrors } from './consoleErrors';
 import { createPhoneContext, launchPhone, type PhoneOptions } from './launchPhone';
@@ -20,6 +21,7 @@ export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
   backend: [
     async ({}, provide) => {
       const backend = connectToBackend();
+      observeRequests(backend.db, createQueryLogger('browser test'));
       await provide(backend);
       await backend.db.terminate();
     },
