@@ -2,7 +2,7 @@ import { createInstance, type i18n as I18n, type ResourceLanguage } from 'i18nex
 import { LOCALES, type Locale } from '../../domain/catalog';
 import ar from './locales/ar.json';
 import bn from './locales/bn.json';
-import { en } from './locales/en';
+import en from './locales/en.json';
 import es from './locales/es.json';
 import fr from './locales/fr.json';
 import hi from './locales/hi.json';
