@@ -7,6 +7,7 @@ import {
   getConversationRow,
   getMessage,
   openConversation,
+  openConversationOnBothPhones,
   sendText,
 } from './steps/conversation';
 import { expect, test } from './support/fixtures';
@@ -34,11 +35,7 @@ test('typing dots show while the partner types, and end with the message', async
   openPhone,
 }) => {
   const { member, partner } = await createPair(server);
-  const [phone, partnerPhone] = await Promise.all([
-    openPhone({ member }),
-    openPhone({ member: partner }),
-  ]);
-  await Promise.all([openConversation(phone, partner), openConversation(partnerPhone, member)]);
+  const [phone, partnerPhone] = await openConversationOnBothPhones(openPhone, member, partner);
   const typingDots = partnerPhone.page.getByRole('img', {
     name: `${member.display_name} is typing`,
   });

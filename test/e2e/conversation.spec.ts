@@ -8,6 +8,7 @@ import {
   getMessage,
   getMessages,
   openConversation,
+  openConversationOnBothPhones,
   openMessageMenu,
   readStoredMessages,
   sendText,
@@ -19,11 +20,7 @@ test('emoji, right-to-left text, 4,000 characters and markup arrive exactly as t
   openPhone,
 }) => {
   const { member, partner } = await createPair(server);
-  const [phone, partnerPhone] = await Promise.all([
-    openPhone({ member }),
-    openPhone({ member: partner }),
-  ]);
-  await Promise.all([openConversation(phone, partner), openConversation(partnerPhone, member)]);
+  const [phone, partnerPhone] = await openConversationOnBothPhones(openPhone, member, partner);
 
   for (const body of [
     '👩🏽‍🚀 🇧🇩',
@@ -102,11 +99,7 @@ test('both members see what a correction changed, in a script without spaces', a
     { intent: 'language_practice' },
   );
   await createMessage(server, conversation.id, partner.id, { body: '私は猫を好きです' });
-  const [phone, partnerPhone] = await Promise.all([
-    openPhone({ member }),
-    openPhone({ member: partner }),
-  ]);
-  await Promise.all([openConversation(phone, partner), openConversation(partnerPhone, member)]);
+  const [phone, partnerPhone] = await openConversationOnBothPhones(openPhone, member, partner);
 
   await openMessageMenu(phone, getMessage(phone, '私は猫を好きです'));
   await pressDialogButton(phone, 'Correct');

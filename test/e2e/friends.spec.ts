@@ -6,6 +6,7 @@ import {
   getButton,
   getComposer,
   openConversation,
+  openConversationOnBothPhones,
   sendText,
 } from './steps/conversation';
 import { buildStreak, getVisibleText, openContacts } from './steps/friends';
@@ -126,11 +127,7 @@ test('check 7: a streak of 3 shows 4 after both friends send a message', async (
   openPhone,
 }) => {
   const { member, partner } = await createFriendsOnStreak(server);
-  const [phone, partnerPhone] = await Promise.all([
-    openPhone({ member }),
-    openPhone({ member: partner }),
-  ]);
-  await Promise.all([openConversation(phone, partner), openConversation(partnerPhone, member)]);
+  const [phone, partnerPhone] = await openConversationOnBothPhones(openPhone, member, partner);
 
   await sendText(phone, 'Morning');
   await expect(getVisibleText(phone, `Needs a message from ${partner.display_name}`)).toBeVisible();

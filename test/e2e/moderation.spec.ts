@@ -114,8 +114,7 @@ test('Remove message replaces the message and its quote for both members', async
     await expect(getMessage(phone, 'Removed by a moderator')).toHaveCount(3);
     await expect(phone.page.getByText('insult')).toHaveCount(0);
     await getButton(phone, 'Back').click();
-    // The report closed the conversation, and that notice takes the place of the preview.
-    await expect(getConversationRow(phone, other)).toContainText('This conversation has ended');
+    await expect(getConversationRow(phone, other)).toContainText('Removed by a moderator');
   }
 });
 

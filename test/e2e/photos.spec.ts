@@ -1,5 +1,11 @@
 import { createFriendship } from '../support/factories';
-import { createPair, getButton, getComposer, openConversation } from './steps/conversation';
+import {
+  createPair,
+  getButton,
+  getComposer,
+  openConversation,
+  openConversationOnBothPhones,
+} from './steps/conversation';
 import { pickPhoto } from './steps/photo';
 import { expect, test } from './support/fixtures';
 
@@ -32,11 +38,7 @@ test('check 8: only adult friends get the photo button, and a forged teen photo 
 test('an adult friend receives a photo and views it full screen', async ({ server, openPhone }) => {
   const { member, partner, conversation } = await createPair(server);
   await createFriendship(server, conversation);
-  const [phone, partnerPhone] = await Promise.all([
-    openPhone({ member }),
-    openPhone({ member: partner }),
-  ]);
-  await Promise.all([openConversation(phone, partner), openConversation(partnerPhone, member)]);
+  const [phone, partnerPhone] = await openConversationOnBothPhones(openPhone, member, partner);
 
   await pickPhoto(phone);
   await getButton(phone, 'Send photo').click();

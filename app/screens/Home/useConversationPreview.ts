@@ -28,7 +28,7 @@ export function useConversationPreview(
       color: outboxStatus === 'sending' ? 'textSecondary' : 'dangerText',
     };
   }
-  if (conversation.closed_at !== null) {
+  if (conversation.closed_at !== null && !conversation.last_message?.deleted) {
     return { text: t('conversation.closed'), color: 'textSecondary' };
   }
   if (draftText) {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountSettings } from '../../components/AccountSettings';
 import { TabHeader } from '../../components/Header';
 import { ProfileSummary } from '../../components/ProfileSummary';
 import { Screen } from '../../components/Screen';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
-import { useSignOut } from '../../hooks/account/useSignOut';
 import { useUser } from '../../hooks/account/useUser';
 import { AppearanceSettings } from './AppearanceSettings';
 import { NotificationSettings } from './NotificationSettings';
@@ -23,7 +23,6 @@ export function MeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
-  const signOut = useSignOut();
 
   return (
     <Screen isScrollable isGrouped header={<TabHeader title={t('settings.title')} />}>
@@ -79,15 +78,8 @@ export function MeScreen(): ReactNode {
           />
         ))}
       </SettingsGroup>
-      <SettingsGroup title={t('settings.account')}>
-        <SettingsRow icon="log-out-outline" label={t('signOut.action')} onPress={signOut} />
-        <SettingsRow
-          isDestructive
-          icon="trash-outline"
-          label={t('deleteAccount.title')}
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      </SettingsGroup>
+
+      <AccountSettings />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountSettings } from '../../components/AccountSettings';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,7 +9,6 @@ import { Screen } from '../../components/Screen';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useServices } from '../../context/ServicesContext';
-import { useSignOut } from '../../hooks/account/useSignOut';
 import { useUser } from '../../hooks/account/useUser';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -16,7 +16,6 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): React
   const { t } = useTranslation();
   const { contactEmail } = useServices().ports.config;
   const { suspension, display_name } = useUser();
-  const signOut = useSignOut();
 
   return (
     <Screen isScrollable isGrouped>
@@ -39,14 +38,8 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>): React
           label={t('legal.pages.safety')}
           onPress={() => navigation.navigate('Legal', { page: 'safety' })}
         />
-        <SettingsRow icon="log-out-outline" label={t('signOut.action')} onPress={signOut} />
-        <SettingsRow
-          isDestructive
-          icon="trash-outline"
-          label={t('deleteAccount.title')}
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
       </SettingsGroup>
+      <AccountSettings />
     </Screen>
   );
 }

@@ -2,66 +2,69 @@ import { getBirthdateForAge } from '../../../dev/seed/getBirthdateForAge';
 import { generateDisplayName, generateEmail } from '../steps/account';
 import { createSampleMember } from '../steps/sampleMember';
 import { getOrCreateUserId } from '../../../functions/src/accounts/identities';
-import { testScreens } from './tour';
+import { testScreens } from './screenDriver';
 
-async function enterPrivateDetails(tour, age: number) {
-  await tour.getField('onboarding.realName').fill('Private Realname');
-  await tour.pressRow('onboarding.chooseDate');
-  await tour.phone.pickDate(getBirthdateForAge(age, Date.now()));
-  await tour.getButton('common.continue').click();
+async function enterPrivateDetails(driver, age: number) {
+  await driver.getField('onboarding.realName').fill('Private Realname');
+  await driver.pressRow('onboarding.chooseDate');
+  await driver.phone.pickDate(getBirthdateForAge(age, Date.now()));
+  await driver.getButton('common.continue').click();
 }
 
-testScreens('welcome, sign-in and onboarding', async ({ server, startTour }) => {
-  const tour = await startTour();
+testScreens('welcome, sign-in and onboarding', async ({ server, createDriver }) => {
+  const driver = await createDriver();
   const email = generateEmail();
-  await tour.checkScreen('welcome', tour.getButton('welcome.signIn'));
+  await driver.checkScreen('welcome', driver.getButton('welcome.signIn'));
 
-  await tour.getButton('welcome.signIn').click();
-  await tour.getButton('signIn.sendCode').click();
-  await tour.checkScreen('sign-in', tour.getText('errors.email_invalid'));
+  await driver.getButton('welcome.signIn').click();
+  await driver.getButton('signIn.sendCode').click();
+  await driver.checkScreen('sign-in', driver.getText('errors.email_invalid'));
 
-  await tour.getField('signIn.email').fill(email);
-  await tour.getButton('signIn.sendCode').click();
-  await tour.checkScreen('sign-in-code', tour.getField('signIn.code'));
+  await driver.getField('signIn.email').fill(email);
+  await driver.getButton('signIn.sendCode').click();
+  await driver.checkScreen('sign-in-code', driver.getField('signIn.code'));
 
-  await tour.getField('signIn.code').fill(await server.readCode(email));
-  await tour.getButton('signIn.title').click();
-  await tour.checkScreen('onboarding-1', tour.getField('onboarding.realName'));
+  await driver.getField('signIn.code').fill(await server.readCode(email));
+  await driver.getButton('signIn.title').click();
+  await driver.checkScreen('onboarding-1', driver.getField('onboarding.realName'));
 
-  await enterPrivateDetails(tour, 15);
-  await tour.checkScreen('onboarding-1-confirmation', tour.getText('onboarding.confirmBirthdate'));
+  await enterPrivateDetails(driver, 15);
+  await driver.checkScreen(
+    'onboarding-1-confirmation',
+    driver.getText('onboarding.confirmBirthdate'),
+  );
 
-  await tour.pressDialogButton('onboarding.birthdateCorrect');
-  await tour.getField('profileForm.displayName').fill(generateDisplayName());
-  await tour.checkScreen('onboarding-2', tour.getText('profileForm.nameAvailable'));
+  await driver.pressDialogButton('onboarding.birthdateCorrect');
+  await driver.getField('profileForm.displayName').fill(generateDisplayName());
+  await driver.checkScreen('onboarding-2', driver.getText('profileForm.nameAvailable'));
 
-  await tour.getButton('common.continue').click();
-  await tour.getText('intents.company.description').click();
-  await tour.checkScreen('onboarding-3', tour.getText('onboarding.steps.topics.title'));
+  await driver.getButton('common.continue').click();
+  await driver.getText('intents.company.description').click();
+  await driver.checkScreen('onboarding-3', driver.getText('onboarding.steps.topics.title'));
 
-  await tour.getText('interests.anime').click();
-  await tour.getButton('common.continue').click();
-  await tour.checkScreen('home-empty', tour.getText('home.empty'));
+  await driver.getText('interests.anime').click();
+  await driver.getButton('common.continue').click();
+  await driver.checkScreen('home-empty', driver.getText('home.empty'));
 
-  await tour.openTab('tabs.Friends');
-  await tour.checkScreen('friends-empty', tour.getText('friends.empty'));
+  await driver.openTab('tabs.Friends');
+  await driver.checkScreen('friends-empty', driver.getText('friends.empty'));
 });
 
-testScreens('under-13 refusal', async ({ server, startTour }) => {
-  const tour = await startTour({
+testScreens('under-13 refusal', async ({ server, createDriver }) => {
+  const driver = await createDriver({
     member: { id: await getOrCreateUserId(server, generateEmail()) },
   });
 
-  await enterPrivateDetails(tour, 12);
-  await tour.pressDialogButton('onboarding.birthdateCorrect');
+  await enterPrivateDetails(driver, 12);
+  await driver.pressDialogButton('onboarding.birthdateCorrect');
 
-  await tour.checkScreen('sign-up-refused', tour.getText('onboarding.refusedMessage'));
+  await driver.checkScreen('sign-up-refused', driver.getText('onboarding.refusedMessage'));
 });
 
-testScreens('settings and legal pages', async ({ server, startTour }) => {
-  const tour = await startTour({ member: (await createSampleMember(server)).member });
-  await tour.openTab('tabs.Me');
-  await tour.checkScreen('me', tour.getText('settings.editProfile'));
+testScreens('settings and legal pages', async ({ server, createDriver }) => {
+  const driver = await createDriver({ member: (await createSampleMember(server)).member });
+  await driver.openTab('tabs.Me');
+  await driver.checkScreen('me', driver.getText('settings.editProfile'));
 
   for (const [name, rowKey, contentKey] of [
     ['edit-profile', 'settings.editProfile', 'profileForm.displayNameHint'],
@@ -74,14 +77,14 @@ testScreens('settings and legal pages', async ({ server, startTour }) => {
     ['legal-about', 'legal.pages.about', 'legal.sections.purpose.title'],
     ['delete-account', 'deleteAccount.title', 'deleteAccount.heading'],
   ]) {
-    await tour.pressRow(rowKey);
-    await tour.checkScreen(name, tour.getText(contentKey));
-    await tour.navigateBack();
+    await driver.pressRow(rowKey);
+    await driver.checkScreen(name, driver.getText(contentKey));
+    await driver.navigateBack();
   }
 
-  await tour.getText('settings.shareActivityHint').scrollIntoViewIfNeeded();
-  await tour.checkScreen('me-settings', tour.getText('settings.shareActivityHint'));
+  await driver.getText('settings.shareActivityHint').scrollIntoViewIfNeeded();
+  await driver.checkScreen('me-settings', driver.getText('settings.shareActivityHint'));
 
-  await tour.pressRow('settings.language');
-  await tour.checkScreen('me-language', tour.phone.page.getByRole('dialog'));
+  await driver.pressRow('settings.language');
+  await driver.checkScreen('me-language', driver.phone.page.getByRole('dialog'));
 });

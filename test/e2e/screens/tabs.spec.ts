@@ -1,14 +1,14 @@
 import { createMemberWithPhone } from '../../fixtures/friends';
 import { buildContact } from '../steps/friends';
 import { createSampleMember } from '../steps/sampleMember';
-import { testScreens } from './tour';
+import { testScreens } from './screenDriver';
 
-testScreens('friends and contacts', async ({ server, startTour }) => {
+testScreens('friends and contacts', async ({ server, createDriver }) => {
   const [{ member }, contact] = await Promise.all([
     createSampleMember(server),
     createMemberWithPhone(server),
   ]);
-  const tour = await startTour({
+  const driver = await createDriver({
     member,
     permissions: { contacts: 'undetermined' },
     contacts: [
@@ -16,29 +16,29 @@ testScreens('friends and contacts', async ({ server, startTour }) => {
       buildContact('Bartholomew Featherstonehaugh', '+1 202 555 0142'),
     ],
   });
-  await tour.openTab('tabs.Friends');
-  await tour.checkScreen('friends', tour.getText('friends.groups.incoming'));
+  await driver.openTab('tabs.Friends');
+  await driver.checkScreen('friends', driver.getText('friends.groups.incoming'));
 
-  await tour.openTab('friends.sections.contacts');
-  await tour.checkScreen('contacts-introduction', tour.getText('contacts.introTitle'));
+  await driver.openTab('friends.sections.contacts');
+  await driver.checkScreen('contacts-introduction', driver.getText('contacts.introTitle'));
 
-  await tour.getButton('contacts.introAction').click();
-  await tour.phone.systemDialog.getByRole('button', { name: 'Allow', exact: true }).click();
-  await tour.checkScreen(
+  await driver.getButton('contacts.introAction').click();
+  await driver.phone.systemDialog.getByRole('button', { name: 'Allow', exact: true }).click();
+  await driver.checkScreen(
     'contacts',
-    tour.getButton('contacts.addName', { name: 'Carla Quintero' }),
+    driver.getButton('contacts.addName', { name: 'Carla Quintero' }),
   );
 });
 
-testScreens('news and article', async ({ server, startTour }) => {
+testScreens('news and article', async ({ server, createDriver }) => {
   await server.runSweep('refreshNews');
-  const tour = await startTour({ member: (await createSampleMember(server)).member });
-  await tour.openTab('tabs.News');
-  await tour.checkScreen('news', tour.getText('news.categories.general'));
+  const driver = await createDriver({ member: (await createSampleMember(server)).member });
+  await driver.openTab('tabs.News');
+  await driver.checkScreen('news', driver.getText('news.categories.general'));
 
-  await tour.phone.page.getByRole('link').first().click();
-  await tour.checkScreen(
+  await driver.phone.page.getByRole('link').first().click();
+  await driver.checkScreen(
     'news-article',
-    tour.phone.page.frameLocator('.web-view').getByRole('heading'),
+    driver.phone.page.frameLocator('.web-view').getByRole('heading'),
   );
 });

@@ -1,7 +1,13 @@
 import type { Locator } from '@playwright/test';
-import { createConversation, createMember, type MemberOverrides } from '../../support/factories';
+import {
+  createConversation,
+  createMember,
+  type MemberOverrides,
+  type TestMember,
+} from '../../support/factories';
 import type { Backend } from '../support/backend';
 import { expect } from '../support/fixtures';
+import type { PhoneOptions } from '../support/launchPhone';
 import type { Phone } from '../support/phone';
 
 /** Creates two members and an open conversation between them. */
@@ -76,4 +82,18 @@ export async function readStoredMessages(server: Backend, conversationId: string
     .orderBy('created_at', 'desc')
     .get();
   return docs.map(snapshot => snapshot.data()).reverse();
+}
+
+/** Opens the conversation of `member` and `partner` on a phone of each. */
+export function openConversationOnBothPhones(
+  openPhone: (options: PhoneOptions) => Promise<Phone>,
+  member: TestMember,
+  partner: TestMember,
+) {
+  async function openOnPhone(owner: TestMember, other: TestMember) {
+    const phone = await openPhone({ member: owner });
+    await openConversation(phone, other);
+    return phone;
+  }
+  return Promise.all([openOnPhone(member, partner), openOnPhone(partner, member)]);
 }

@@ -20,7 +20,7 @@ const VARIANTS_BY_LOCALE = {
   ],
 } as const;
 
-type TourLocale = keyof typeof VARIANTS_BY_LOCALE;
+type CheckedLocale = keyof typeof VARIANTS_BY_LOCALE;
 
 /** Runs in the page. Returns the text that is outside the viewport and cannot be scrolled to. */
 function findSidewaysOverflow() {
@@ -41,11 +41,11 @@ function findSidewaysOverflow() {
     .map(element => element.textContent);
 }
 
-/** Operates a phone by translation key, so that one tour runs in every locale. */
-class Tour {
+/** Operates a phone by translation key, so that one test runs in every locale. */
+class ScreenDriver {
   constructor(
     readonly phone: Phone,
-    private readonly locale: TourLocale,
+    private readonly locale: CheckedLocale,
   ) {}
 
   translate(key: string, values = {}) {
@@ -104,14 +104,14 @@ class Tour {
   }
 }
 
-/** Declares one test for each locale. `visitScreens` receives `startTour(phoneOptions)`. */
+/** Declares one test for each locale. `visitScreens` receives `createDriver(phoneOptions)`. */
 export function testScreens(title: string, visitScreens) {
-  for (const locale of Object.keys(VARIANTS_BY_LOCALE) as TourLocale[]) {
+  for (const locale of Object.keys(VARIANTS_BY_LOCALE) as CheckedLocale[]) {
     baseTest(`screens: ${title} (${locale})`, async ({ server, openPhone, advanceClocks }) => {
       baseTest.slow();
-      const startTour = async (options = {}) =>
-        new Tour(await openPhone({ ...options, locale }), locale);
-      await visitScreens({ server, openPhone, advanceClocks, startTour });
+      const createDriver = async (options = {}) =>
+        new ScreenDriver(await openPhone({ ...options, locale }), locale);
+      await visitScreens({ server, openPhone, advanceClocks, createDriver });
     });
   }
 }
