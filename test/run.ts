@@ -22,11 +22,17 @@ function runPlaywright(project: string, args: string[]) {
   return runPackageBinary('playwright', ['test', ...args, `--project=${project}`]);
 }
 
+function runShortSimulation(args: string[]) {
+  const options = ['--use-running-emulators', '--members=12', '--actions=480'];
+  return runPackageBinary('tsx', ['test/simulation/run.ts', ...options, ...args]);
+}
+
 const SUITES: Record<string, Suite> = {
   unit: { requires: 'nothing', run: args => runJest(['unit', 'component', 'contracts'], args) },
   rules: { requires: 'database', run: args => runJest(['rules'], args) },
   functions: { requires: 'database', run: args => runJest(['functions'], args) },
   e2e: { requires: 'browser', run: args => runPlaywright('e2e', args) },
+  simulation: { requires: 'database', run: runShortSimulation },
   screenshots: { requires: 'browser', run: args => runPlaywright('screenshots', args) },
 };
 

@@ -42,12 +42,14 @@ function createFirebaseClient(app: FirebaseApp, tcpPorts: TcpPorts): FirebaseCli
 /** One member's phone without screens: the real services and Firebase clients, under the rules. */
 export class NodeDevice {
   isOnline = true;
+  isForeground = true;
   private readonly backend: Backend;
   private readonly userId: string;
   private readonly pushToken = randomUUID();
   private readonly storedItems = new Map<string, string>();
   private readonly queuedPushDeliveries: (() => void)[] = [];
   private networkListener?: (isOnline: boolean) => void;
+  private lifecycleListener?: (isForeground: boolean) => void;
 
   constructor(backend: Backend, userId: string) {
     this.backend = backend;
@@ -59,6 +61,11 @@ export class NodeDevice {
     this.isOnline = isOnline;
     this.networkListener?.(isOnline);
     this.flushPushes();
+  }
+
+  setForeground(isForeground: boolean) {
+    this.isForeground = isForeground;
+    this.lifecycleListener?.(isForeground);
   }
 
   /** Starts the app, signed in, on the storage that earlier launches left. */
@@ -79,6 +86,13 @@ export class NodeDevice {
       storage: createProcessStorage(this.storedItems, killController.signal),
       createMediaStore: mediaStorage.createMediaStore,
       pushGateway: this.createPushGateway(killController.signal),
+      lifecycle: {
+        subscribe: listener => {
+          this.lifecycleListener = listener;
+          listener(this.isForeground);
+          return () => {};
+        },
+      },
       network: {
         subscribe: listener => {
           this.networkListener = listener;
@@ -94,6 +108,7 @@ export class NodeDevice {
     const killApp = async () => {
       killController.abort();
       this.networkListener = undefined;
+      this.lifecycleListener = undefined;
       await deleteApp(firebaseApp);
     };
     return { ...services, session: sessions.getState().session!, callPorts, killApp };

@@ -13,12 +13,6 @@ async function rejectUnsupported(): Promise<never> {
 export const STATELESS_PORTS = {
   config: DEV_APP_CONFIG,
   files: { resolveUrl: async uri => uri, deleteFile: doNothing, deleteAllFiles: doNothing },
-  lifecycle: {
-    subscribe(listener) {
-      listener(true);
-      return doNothing;
-    },
-  },
   device: { platform: 'android', getLanguageTags: () => ['en-US'], getRegion: () => 'US' },
   system: {
     copyText: doNothing,
