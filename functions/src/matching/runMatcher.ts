@@ -3,10 +3,12 @@ import type { ServerContext } from '../core/context';
 import { announceMatch, commitMatch } from './commitMatch';
 import { acquireLease, releaseLease, renewLease, type Lease } from './lease';
 import type { Pool } from './pools';
-import { hasCompatiblePair, scanPool } from './scanPool';
+import { findCompatiblePair, scanPool } from './scanPool';
 
 /** Arrivals accumulate for this long before a scan, because a larger batch pairs better. */
 const GATHER_DELAY_MS = 700;
+/** With arrivals this far apart, gathering would rarely add a candidate, so it is skipped. */
+const SPARSE_ARRIVAL_GAP_MS = SECOND_MS;
 
 /** An invocation starts no new page after this long. The callable's timeout is 60 s. */
 export const MATCHER_TIME_LIMIT_MS = 40 * SECOND_MS;
@@ -24,10 +26,14 @@ async function runRound(context: ServerContext, run: MatcherRun, acquired: Lease
   const { clock } = context;
   let lease = acquired;
   try {
-    if (!(await hasCompatiblePair(context, run.pool))) {
+    const firstPair = await findCompatiblePair(context, run.pool);
+    if (!firstPair) {
       return;
     }
-    await waitForDelay(clock, Math.max(0, run.nextScanMs - clock.now()));
+    const arrivalGapMs = Math.abs(firstPair[0].created_at - firstPair[1].created_at);
+    if (arrivalGapMs < SPARSE_ARRIVAL_GAP_MS) {
+      await waitForDelay(clock, Math.max(0, run.nextScanMs - clock.now()));
+    }
     run.nextScanMs = clock.now() + GATHER_DELAY_MS;
 
     for await (const pairs of scanPool(context, run.pool)) {
@@ -66,7 +72,7 @@ export async function runMatcher(context: ServerContext, pool: Pool): Promise<vo
       }
       await runRound(context, run, lease);
       // The check follows the release: whoever found the lease held wrote a request before that.
-    } while (context.clock.now() < run.deadlineMs && (await hasCompatiblePair(context, pool)));
+    } while (context.clock.now() < run.deadlineMs && (await findCompatiblePair(context, pool)));
   } finally {
     await Promise.all(run.announcements);
   }
@@ -74,7 +80,7 @@ export async function runMatcher(context: ServerContext, pool: Pool): Promise<vo
 
 /** Continues after a holder that crashed or ran out of time. Writes nothing in an idle pool. */
 export async function resumeMatcher(context: ServerContext, pool: Pool): Promise<void> {
-  if (await hasCompatiblePair(context, pool)) {
+  if (await findCompatiblePair(context, pool)) {
     await runMatcher(context, pool);
   }
 }

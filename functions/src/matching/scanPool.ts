@@ -65,11 +65,14 @@ export async function* scanPool(
 }
 
 /** Usually reads PROBE_SIZE requests a queue, even if one direction of a language pool is long. */
-export async function hasCompatiblePair(context: ServerContext, pool: Pool): Promise<boolean> {
-  for await (const pairs of scanPool(context, pool, PROBE_SIZE)) {
-    if (pairs.length > 0) {
-      return true;
+export async function findCompatiblePair(
+  context: ServerContext,
+  pool: Pool,
+): Promise<CandidatePair | null> {
+  for await (const [pair] of scanPool(context, pool, PROBE_SIZE)) {
+    if (pair) {
+      return pair;
     }
   }
-  return false;
+  return null;
 }
