@@ -69,7 +69,7 @@ test('after a decline, the profile says when the member can ask again', async ({
   ]);
 
   await openConversation(phone, partner);
-  await getButton(phone, `${partner.display_name}, open profile`).click();
+  await getButton(phone, partner.display_name).click();
   await getButton(phone, 'Add friend').click();
   await openConversation(partnerPhone, member);
   await getButton(partnerPhone, `Decline the request from ${member.display_name}`).click();
