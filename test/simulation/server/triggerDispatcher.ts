@@ -2,8 +2,9 @@ import { Timestamp } from 'firebase-admin/firestore';
 import type { Message } from '../../../domain/documents/message';
 import { SECOND_MS, waitForDelay } from '../../../domain/time';
 import { handleMessageCreated } from '../../../functions/src/conversations/handleMessageCreated';
-import { getFriendships, type Stored } from '../../../functions/src/core/collections';
+import { getConversations, type Stored } from '../../../functions/src/core/collections';
 import { retryOnConflict } from '../../../functions/src/core/conflicts';
+import { getFriendshipRef } from '../../../functions/src/friends/friendshipStore';
 import { handleDeviceWritten } from '../../../functions/src/push/handleDeviceWritten';
 import type { Environment } from '../environment';
 import type { Invocations } from './invocations';
@@ -74,12 +75,16 @@ export class TriggerDispatcher {
   }
 
   /** The trigger compares accepted_at with the message's time, so both must be simulated times. */
-  private convertAcceptanceTime(conversationId: string) {
+  private async convertAcceptanceTime(conversationId: string) {
     const { server, clock } = this.environment;
-    const query = getFriendships(server).where('conversation_id', '==', conversationId);
-    return retryOnConflict(async () => {
-      const [friendship] = (await query.get()).docs;
-      const acceptedMs = friendship?.data().accepted_at?.toMillis() ?? 0;
+    const conversation = await getConversations(server).doc(conversationId).get();
+    const [firstId, secondId] = conversation.data()?.member_ids ?? [];
+    if (!secondId) {
+      return;
+    }
+    await retryOnConflict(async () => {
+      const friendship = await getFriendshipRef(server, firstId, secondId).get();
+      const acceptedMs = friendship.data()?.accepted_at?.toMillis() ?? 0;
       const isRealTime = acceptedMs > clock.now();
       if (isRealTime) {
         await friendship.ref.update(
