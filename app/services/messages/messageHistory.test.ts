@@ -37,3 +37,10 @@ test('a page that was loaded for a discarded history is ignored', () => {
 
   expect(prependOlderPage(history, [{ id: 'old' }], 'discarded-cursor')).toBe(history);
 });
+
+test('a page that overlaps the history only at a pending message replaces the history', () => {
+  const history = { messages: [{ id: 'old' }, { id: '0', isPending: true }], hasOlder: false };
+  const page = Array.from({ length: MESSAGE_PAGE_SIZE }, (_, index) => ({ id: String(index) }));
+
+  expect(mergeNewestPage(history, page)).toEqual({ messages: page, hasOlder: true });
+});

@@ -22,7 +22,9 @@ export function mergeNewestPage(
   history: MessageHistory | undefined,
   page: WithId<Message>[],
 ): MessageHistory {
-  const overlapIndex = history?.messages.findIndex(message => message.id === page[0]?.id) ?? -1;
+  // A pending message proves no overlap, because others can be stored before it.
+  const overlapIndex =
+    history?.messages.findIndex(message => message.id === page[0]?.id && !message.isPending) ?? -1;
   if (!history || overlapIndex === -1 || page.length < MESSAGE_PAGE_SIZE) {
     return { messages: page, hasOlder: page.length === MESSAGE_PAGE_SIZE };
   }
