@@ -19,7 +19,7 @@ service cloud.firestore {
     }
 
     function isActiveMemberOf(document) {
-      return isSignedIn() && request.auth.uid in document.member_ids && isActive();
+      return isActive() && request.auth.uid in document.member_ids;
     }
 
     function hasExactFields(data, fields) {

@@ -55,8 +55,17 @@ export function watchQuery<Document>(
   observer: Observer<WithId<Document>[]>,
   decode: (snapshot: DocumentSnapshot) => WithId<Document> = decodeDocument,
 ): Unsubscribe {
-  const onNext = skipUntilSynced<QuerySnapshot>(snapshot =>
-    observer.onData(snapshot.docs.map(decode)),
-  );
+  // Only changed documents are decoded again, so a new message does not cost a whole page.
+  const documentsById = new Map<string, WithId<Document>>();
+  function getDocument(snapshot: DocumentSnapshot): WithId<Document> {
+    const document = documentsById.get(snapshot.id) ?? decode(snapshot);
+    documentsById.set(snapshot.id, document);
+    return document;
+  }
+
+  const onNext = skipUntilSynced<QuerySnapshot>(snapshot => {
+    snapshot.docChanges(LISTEN_OPTIONS).forEach(change => documentsById.delete(change.doc.id));
+    observer.onData(snapshot.docs.map(getDocument));
+  });
   return onSnapshot(query, LISTEN_OPTIONS, onNext, observer.onError);
 }

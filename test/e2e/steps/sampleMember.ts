@@ -7,6 +7,7 @@ import {
   createMessage,
 } from '../../support/factories';
 import type { Backend } from '../support/backend';
+import { expect } from '../support/fixtures';
 import { buildStreak } from './friends';
 
 /** Creates a member with a friend, a language partner who has asked to be friends, and a new match. */
@@ -72,6 +73,15 @@ export async function createSampleMember(server: Backend) {
   await createMessage(server, conversation.id, friend.id, {
     body: 'The next one is in April. Set an alarm!',
   });
+
+  // Late triggers would change the screens, and show banners, during a test.
+  for (const { id } of [practice, conversation]) {
+    const conversationRef = server.db.doc(`conversations/${id}`);
+    const { size } = await conversationRef.collection('messages').get();
+    await expect
+      .poll(async () => (await conversationRef.get()).get('recent_messages'))
+      .toHaveLength(size);
+  }
 
   const newConversation = await createConversation(server, member, stranger, {
     intent: 'shared_interest',
