@@ -10,6 +10,17 @@ import type { Backend } from '../support/backend';
 import { expect } from '../support/fixtures';
 import { buildStreak } from './friends';
 
+/** Waits for the message's trigger, which would otherwise change the screens during a test. */
+async function createProcessedMessage(...args: Parameters<typeof createMessage>) {
+  const [server, conversationId] = args;
+  const message = await createMessage(...args);
+  const conversationRef = server.db.doc(`conversations/${conversationId}`);
+  await expect
+    .poll(async () => (await conversationRef.get()).get('last_message.id'))
+    .toBe(message.id);
+  return message;
+}
+
 /** Creates a member with a friend, a language partner who has asked to be friends, and a new match. */
 export async function createSampleMember(server: Backend) {
   const [member, friend, learner, stranger] = await Promise.all([
@@ -32,29 +43,29 @@ export async function createSampleMember(server: Backend) {
   const practice = await createConversation(server, member, learner, {
     intent: 'language_practice',
   });
-  const mistake = await createMessage(server, practice.id, learner.id, {
+  const mistake = await createProcessedMessage(server, practice.id, learner.id, {
     body: 'Ayer yo fue al mercado',
   });
-  await createMessage(server, practice.id, member.id, {
+  await createProcessedMessage(server, practice.id, member.id, {
     body: 'Ayer yo fui al mercado',
     corrects_id: mistake.id,
   });
-  await createMessage(server, practice.id, learner.id, {
+  await createProcessedMessage(server, practice.id, learner.id, {
     body: '¡Gracias! That one always gets me.',
   });
   await createFriendship(server, practice, { state: 'pending', requested_by: learner.id });
 
   const conversation = await createConversation(server, member, friend);
   await createFriendship(server, conversation, buildStreak(11, Date.now()));
-  const question = await createMessage(server, conversation.id, friend.id, {
+  const question = await createProcessedMessage(server, conversation.id, friend.id, {
     body: 'Did you catch the meteor shower?',
   });
-  await createMessage(server, conversation.id, member.id, {
+  await createProcessedMessage(server, conversation.id, member.id, {
     body: 'I counted fourteen before the clouds came in',
     reply_to_id: question.id,
   });
   const messageId = randomUUID();
-  await createMessage(server, conversation.id, friend.id, {
+  await createProcessedMessage(server, conversation.id, friend.id, {
     id: messageId,
     type: 'voice',
     body: '',
@@ -67,21 +78,12 @@ export async function createSampleMember(server: Backend) {
     duration_s: 24,
     waveform: '2469c85a7fdb6348ad95427ceb864732',
   });
-  await createMessage(server, conversation.id, member.id, {
+  await createProcessedMessage(server, conversation.id, member.id, {
     body: 'Next time I am bringing a flask of tea ☕',
   });
-  await createMessage(server, conversation.id, friend.id, {
+  await createProcessedMessage(server, conversation.id, friend.id, {
     body: 'The next one is in April. Set an alarm!',
   });
-
-  // Late triggers would change the screens, and show banners, during a test.
-  for (const { id } of [practice, conversation]) {
-    const conversationRef = server.db.doc(`conversations/${id}`);
-    const { size } = await conversationRef.collection('messages').get();
-    await expect
-      .poll(async () => (await conversationRef.get()).get('recent_messages'))
-      .toHaveLength(size);
-  }
 
   const newConversation = await createConversation(server, member, stranger, {
     intent: 'shared_interest',

@@ -71,8 +71,8 @@ export async function readStoredCalls(server: ServerContext, conversation: { id:
 }
 
 export async function readCallMessages(server: ServerContext, conversation: { id: string }) {
-  const { docs } = await getMessages(server, conversation.id).orderBy('created_at').get();
-  return docs.map(snapshot => ({
+  const { docs } = await getMessages(server, conversation.id).orderBy('created_at', 'desc').get();
+  return docs.reverse().map(snapshot => ({
     event: snapshot.data().event,
     duration_s: snapshot.data().duration_s,
   }));
