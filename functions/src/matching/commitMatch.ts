@@ -1,4 +1,6 @@
+import type { WriteBatch } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
+import { splitIntoBatches } from '../../../domain/batches';
 import { buildHumanConversation } from '../conversations/conversationStore';
 import { getConversations } from '../core/collections';
 import { tryWrite } from '../core/conflicts';
@@ -11,11 +13,10 @@ export interface Match {
   pair: CandidatePair;
 }
 
-/** Returns null, and writes nothing, if either request has changed since it was read. */
-export async function commitMatch(
-  context: ServerContext,
-  pair: CandidatePair,
-): Promise<Match | null> {
+// Fewer commits are quicker in a crowd, but one cancellation fails its whole batch.
+const PAIRS_PER_BATCH = 20;
+
+function addMatchToBatch(context: ServerContext, batch: WriteBatch, pair: CandidatePair): Match {
   const [first, second] = pair;
   const conversationRef = getConversations(context).doc();
   const conversation = buildHumanConversation(
@@ -26,7 +27,7 @@ export async function commitMatch(
     ],
     { intent: first.intent, accepted: true },
   );
-  const batch = context.db.batch().create(conversationRef, conversation);
+  batch.create(conversationRef, conversation);
   for (const { snapshot } of pair) {
     batch.update(
       snapshot.ref,
@@ -34,7 +35,29 @@ export async function commitMatch(
       { lastUpdateTime: snapshot.updateTime },
     );
   }
-  return (await tryWrite(batch.commit())) ? { conversationId: conversationRef.id, pair } : null;
+  return { conversationId: conversationRef.id, pair };
+}
+
+/** If the batch conflicts, each of its pairs is retried alone. */
+async function commitBatch(context: ServerContext, pairs: CandidatePair[]): Promise<Match[]> {
+  const batch = context.db.batch();
+  const matches = pairs.map(pair => addMatchToBatch(context, batch, pair));
+  if (await tryWrite(batch.commit())) {
+    return matches;
+  }
+  return pairs.length > 1 ? commitMatches(context, pairs, 1) : [];
+}
+
+/** Omits, and writes nothing for, each pair in which a request has changed since it was read. */
+export async function commitMatches(
+  context: ServerContext,
+  pairs: CandidatePair[],
+  pairsPerBatch = PAIRS_PER_BATCH,
+): Promise<Match[]> {
+  const commits = splitIntoBatches(pairs, pairsPerBatch).map(batchPairs =>
+    commitBatch(context, batchPairs),
+  );
+  return (await Promise.all(commits)).flat();
 }
 
 /** Never rejects: the match is committed, and both devices also learn of it from their requests. */

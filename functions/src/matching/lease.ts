@@ -16,7 +16,7 @@ interface LeaseDocument {
   expires_at: number;
 }
 
-/** A lease only prevents duplicate work. The preconditions in commitMatch prevent double matches. */
+/** A lease only prevents duplicate work. The preconditions in commitMatches prevent double matches. */
 export interface Lease {
   ref: DocumentReference<Stored<LeaseDocument>>;
   /** The time of the holder's last write. Any later write means that the lease was taken over. */

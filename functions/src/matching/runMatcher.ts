@@ -1,6 +1,6 @@
 import { SECOND_MS, waitForDelay } from '../../../domain/time';
 import type { ServerContext } from '../core/context';
-import { announceMatch, commitMatch } from './commitMatch';
+import { announceMatch, commitMatches } from './commitMatch';
 import { acquireLease, releaseLease, renewLease, type Lease } from './lease';
 import type { Pool } from './pools';
 import { findCompatiblePair, scanPool } from './scanPool';
@@ -37,8 +37,7 @@ async function runRound(context: ServerContext, run: MatcherRun, acquired: Lease
     run.nextScanMs = clock.now() + GATHER_DELAY_MS;
 
     for await (const pairs of scanPool(context, run.pool)) {
-      const results = await Promise.all(pairs.map(pair => commitMatch(context, pair)));
-      const matches = results.filter(match => match !== null);
+      const matches = await commitMatches(context, pairs);
       run.announcements.push(...matches.map(match => announceMatch(context, match)));
 
       const renewed = clock.now() < run.deadlineMs ? await renewLease(context, lease) : null;
