@@ -14,7 +14,7 @@ import { NewsScreen } from './NewsScreen';
 
 jest.useFakeTimers();
 
-const mockServices = { ports: { clock: new ManualClock() } };
+const mockServices = { ports: { clock: new ManualClock(), config: {} } };
 jest.mock('../../context/ServicesContext', () => ({
   useServices: () => mockServices,
   useSession: () => mockServices,
