@@ -64,5 +64,7 @@ test('a suspended member can delete the account but cannot sign up again', async
 
   await signIn(phone, server, member.email);
 
-  await expect(phone.page.getByRole('alert')).toHaveText('Your account is suspended.');
+  await expect(phone.page.getByRole('alert')).toHaveText(
+    'Your account is suspended. If you think this is a mistake, write to support@porchlight.example.',
+  );
 });
