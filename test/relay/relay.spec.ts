@@ -77,7 +77,6 @@ test("if the relay refuses the credentials, a teens' call fails and never goes d
   server,
   relay,
   friends,
-  advanceClocks,
 }) => {
   const { callerPhone, calleePhone } = friends;
   await relay.startRelay('another-secret');
@@ -90,7 +89,8 @@ test("if the relay refuses the credentials, a teens' call fails and never goes d
     );
   }
   expect(await readSignalledCandidateTypes(server, friends)).toEqual([]);
-  await advanceClocks(CONNECTION_TIMEOUT_MS);
+  // If the callee's timeout fired first, the caller would see an ordinary hang-up.
+  await callerPhone.advanceClock(CONNECTION_TIMEOUT_MS);
 
   await expect(getCallScreen(callerPhone)).toContainText("The call couldn't connect");
   await expectReleased(callerPhone, calleePhone);

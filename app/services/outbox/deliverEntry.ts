@@ -1,10 +1,13 @@
 import {
   doc,
+  getDocFromServer,
   runTransaction,
   serverTimestamp,
   setDoc,
+  type DocumentReference,
   type FirestoreError,
 } from 'firebase/firestore';
+import { isWritableConversation, type Conversation } from '../../../domain/documents/conversation';
 import { OperationError, requireProvider } from '../../../domain/errors';
 import { getGuideConversationId } from '../../../domain/guide/conversation';
 import {
@@ -12,6 +15,7 @@ import {
   type MediaContent,
   type OutboxEntry,
 } from '../../redux/slices/outboxSlice';
+import { decodeDocument } from '../queries/snapshots';
 import type { SessionContext } from '../serviceContext';
 import { getMessagesRef } from '../messages/messageQueries';
 import { buildEntryMediaKey, buildOutgoingMessage } from './buildOutgoingMessage';
@@ -39,6 +43,29 @@ async function uploadMedia(
   );
 }
 
+/**
+ * A denial does not name its cause. Resolves if an earlier attempt stored the message, and throws a
+ * permanent refusal only if the account or the conversation explains the denial.
+ */
+async function resolveDenial(
+  { firestore, userId }: SessionContext,
+  messageRef: DocumentReference,
+  conversationId: string,
+): Promise<void> {
+  const user = await getDocFromServer(doc(firestore, 'users', userId));
+  if (user.get('status') !== 'active') {
+    throw new OperationError('conversation_closed');
+  }
+  // A transaction reads from the server, whereas getDoc can answer from a listener that lags behind.
+  const message = await runTransaction(firestore, transaction => transaction.get(messageRef));
+  if (message.get('sender_id') === userId) {
+    return;
+  }
+  const conversation = await getDocFromServer(doc(firestore, 'conversations', conversationId));
+  const isWritable = isWritableConversation(decodeDocument<Conversation>(conversation));
+  throw new OperationError(isWritable ? 'server_unavailable' : 'conversation_closed');
+}
+
 async function writeMessage(session: SessionContext, entry: OutboxEntry): Promise<void> {
   const messageRef = doc(getMessagesRef(session, entry.conversationId), entry.id);
   try {
@@ -50,14 +77,7 @@ async function writeMessage(session: SessionContext, entry: OutboxEntry): Promis
     if (!isPermissionDenied(error)) {
       throw error;
     }
-    // After a lost acknowledgement the retry is an update, which the rules also deny. A transaction
-    // reads from the server, whereas getDoc can answer from a listener that lags behind.
-    const snapshot = await runTransaction(session.firestore, transaction =>
-      transaction.get(messageRef),
-    );
-    if (snapshot.get('sender_id') !== session.userId) {
-      throw error;
-    }
+    await resolveDenial(session, messageRef, entry.conversationId);
   }
 }
 
@@ -78,9 +98,5 @@ export async function deliverEntry(session: SessionContext, entry: OutboxEntry):
     });
     return;
   }
-  try {
-    await writeMessage(session, entry);
-  } catch (error) {
-    throw isPermissionDenied(error) ? new OperationError('conversation_closed') : error;
-  }
+  await writeMessage(session, entry);
 }
