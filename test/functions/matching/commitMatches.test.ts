@@ -1,7 +1,7 @@
 import { splitIntoBatches } from '../../../domain/batches';
 import { commitMatches } from '../../../functions/src/matching/commitMatch';
 import { enqueueRequest } from '../../../functions/src/matching/enqueueRequest';
-import { querySearchingRequests, toCandidate } from '../../../functions/src/matching/requestStore';
+import { queryQueue, toCandidate } from '../../../functions/src/matching/requestStore';
 import { createMember } from '../../support/factories';
 import { setUpTestServer } from '../../support/testServer';
 
@@ -11,7 +11,7 @@ test('a cancellation drops only its own pair from a batch', async () => {
   const members = await Promise.all(Array.from({ length: 6 }, () => createMember(server)));
   await Promise.all(members.map(({ id }) => enqueueRequest(server, id, 'company')));
   const pairs = splitIntoBatches(
-    (await querySearchingRequests(server).get()).docs.map(toCandidate),
+    (await queryQueue(server, 'adult-company').get()).docs.map(toCandidate),
     2,
   );
   await server.call(pairs[1][0].user_id, 'cancelSearch');
