@@ -1,5 +1,6 @@
 import type { NewsArticle } from '../../domain/documents/news';
 import { createMember } from '../support/factories';
+import { getButton } from './steps/conversation';
 import { test as baseTest, expect } from './support/fixtures';
 import { getArticleLink, getTopStories, openNewsTab } from './support/news';
 import type { Phone } from './support/phone';
@@ -22,10 +23,6 @@ const test = baseTest.extend<{ story: NewsArticle; phone: Phone }>({
 
 function getPageHeading({ page }: Phone) {
   return page.frameLocator('.web-view').getByRole('heading');
-}
-
-function getButton({ page }: Phone, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 async function followPageLink(phone: Phone) {
