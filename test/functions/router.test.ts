@@ -1,3 +1,4 @@
+import { DocumentReference } from 'firebase-admin/firestore';
 import { operations } from '../../domain/operations';
 import { handleApiRequest } from '../../functions/src/api/handleApiRequest';
 import { createMember } from '../support/factories';
@@ -44,6 +45,16 @@ test('a member operation refuses a user who has not completed onboarding', async
   await expect(server.call(id, 'startSearch', { intent: 'company' })).rejects.toMatchObject({
     code: 'onboarding_incomplete',
   });
+});
+
+test('a refusal is returned only after the rate check has read its counter', async () => {
+  const { id } = await createMember(server, { status: 'suspended' });
+  const getDocument = jest.spyOn(DocumentReference.prototype, 'get');
+
+  await expect(server.call(id, 'cancelSearch')).rejects.toMatchObject({ code: 'suspended' });
+
+  expect(getDocument.mock.contexts.map(ref => ref.parent.id)).toEqual(['users', 'rate_limits']);
+  getDocument.mockRestore();
 });
 
 test('an input with an unknown field is refused', async () => {

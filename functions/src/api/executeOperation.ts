@@ -41,11 +41,18 @@ async function admitRequest(
   if (userId === null) {
     throw new OperationError('unauthenticated');
   }
-  const [caller] = await Promise.all([
+  // Both settle before a refusal, because Cloud Functions does not finish work after the response.
+  const [authorization, rateCheck] = await Promise.allSettled([
     authorizeCaller(context, userId, access),
     enforceRateLimit(context, `${name}:${userId}`, rateLimit),
   ]);
-  return caller;
+  if (authorization.status === 'rejected') {
+    throw authorization.reason;
+  }
+  if (rateCheck.status === 'rejected') {
+    throw rateCheck.reason;
+  }
+  return authorization.value;
 }
 
 /** The single place that checks identity, status, role, rate and input. */
