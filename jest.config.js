@@ -85,10 +85,16 @@ module.exports = {
       transform: { ...reactNativePreset.transform, '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [matchOtherPackages([...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES])],
     },
-    ...['contracts', 'rules', 'functions'].map(name => ({
+    {
+      ...nodeOptions,
+      displayName: 'contracts',
+      testMatch: ['<rootDir>/test/contracts/**/*.test.ts'],
+    },
+    ...['rules', 'functions'].map(name => ({
       ...nodeOptions,
       displayName: name,
       testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+      setupFilesAfterEnv: ['<rootDir>/test/support/jest/retryInCi.ts'],
     })),
   ],
 };

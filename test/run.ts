@@ -5,6 +5,7 @@ import { SetupError } from '../dev/launcher/prerequisites';
 import { runPackageBinary, runScript } from '../dev/launcher/runScript';
 import { startEmulators } from '../dev/launcher/startEmulators';
 import indexDefinitions from '../firestore.indexes.json';
+import { startClientProxy } from './support/proxy/clientProxy';
 import { createRunDirectory } from './support/runDirectory';
 
 interface Suite {
@@ -67,6 +68,9 @@ runScript(async () => {
   } else if (requirements.includes('database')) {
     console.log('Starting the Firebase emulators');
     await startEmulators();
+  }
+  if (requirements.includes('database')) {
+    await startClientProxy();
   }
 
   const failedNames = [];

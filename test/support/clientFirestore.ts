@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
-import { HOST, PORTS } from '../../dev/addresses';
+import { HOST } from '../../dev/addresses';
+import { getClientFirestorePort } from './proxy/clientProxy';
 
 export type SignInProvider = 'custom' | 'password' | 'anonymous';
 
@@ -17,6 +18,6 @@ export function createClientFirestore(
   const firestore = getFirestore(initializeApp({ projectId }, randomUUID()));
   const mockUserToken =
     userId === null ? undefined : { sub: userId, firebase: { sign_in_provider: provider } };
-  connectFirestoreEmulator(firestore, HOST, PORTS.firestore, { mockUserToken });
+  connectFirestoreEmulator(firestore, HOST, getClientFirestorePort(), { mockUserToken });
   return firestore;
 }

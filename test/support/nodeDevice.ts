@@ -13,6 +13,7 @@ import type { Clock } from '../../domain/time';
 import { createFakeCallPorts } from './calls/createFakeCallPorts';
 import { createProcessClock, createProcessStorage, STATELESS_PORTS } from './nodeDevicePorts';
 import { waitForState } from './nodeDeviceWaits';
+import { getClientFirestorePort } from './proxy/clientProxy';
 import type { TestServer } from './testServer';
 
 type Backend = Pick<TestServer, 'projectId' | 'auth' | 'pushSender' | 'mediaStorage'> & {
@@ -69,7 +70,7 @@ export class NodeDevice {
   }
 
   /** Starts the app, signed in, on the storage that earlier launches left. */
-  async launchApp(tcpPorts: TcpPorts = PORTS) {
+  async launchApp(tcpPorts: TcpPorts = { ...PORTS, firestore: getClientFirestorePort() }) {
     const { projectId, auth, clock, mediaStorage } = this.backend;
     const firebaseApp = initializeApp({ ...DEV_FIREBASE_OPTIONS, projectId }, randomUUID());
     const firebase = createFirebaseClient(firebaseApp, tcpPorts);

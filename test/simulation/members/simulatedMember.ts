@@ -13,10 +13,10 @@ import { createBlocksQuery } from '../../../app/services/safety/blocksQuery';
 import type { SessionContext } from '../../../app/services/serviceContext';
 import type { createMemberWithPhone } from '../../fixtures/friends';
 import { NodeDevice, type RunningApp } from '../../support/nodeDevice';
+import type { Endpoint } from '../../support/proxy/endpoint';
 import type { Environment } from '../environment';
 import { pollUntil } from '../pollUntil';
 import type { ApiServer } from '../server/apiServer';
-import type { Endpoint } from '../server/endpoint';
 import { openFirestoreProxy } from '../server/firestoreProxy';
 
 type Account = Awaited<ReturnType<typeof createMemberWithPhone>>;

@@ -6,8 +6,8 @@ import type { OperationName } from '../../../domain/operations';
 import type { Clock } from '../../../domain/time';
 import { handleApiRequest } from '../../../functions/src/api/handleApiRequest';
 import { LEASE_TTL_MS } from '../../../functions/src/matching/lease';
+import { openEndpoint } from '../../support/proxy/endpoint';
 import type { Environment } from '../environment';
-import { openEndpoint } from './endpoint';
 import type { Invocations } from './invocations';
 
 /** One request as the server saw it, whether or not its response arrived. */
