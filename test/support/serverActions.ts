@@ -22,7 +22,9 @@ export function createServerActions(context: ServerContext) {
       input: unknown = {},
       { ipAddress = randomUUID(), ports }: CallOptions = {},
     ) {
-      return executeOperation({ ...context, ...ports }, { userId, ipAddress }, name, input);
+      // Calls that share a context share batched reads, as the calls of one instance do.
+      const callContext = ports ? { ...context, ...ports } : context;
+      return executeOperation(callContext, { userId, ipAddress }, name, input);
     },
 
     runSweep(name: keyof typeof sweeps) {

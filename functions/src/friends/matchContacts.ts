@@ -1,5 +1,6 @@
 import { splitIntoBatches } from '../../../domain/batches';
 import type { MatchedContact } from '../../../domain/operations/friends';
+import { MAX_DISJUNCTION_COUNT } from '../core/batchedReads';
 import { getUsers } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import type { Handler, MemberCaller } from '../core/handler';
@@ -9,15 +10,13 @@ import { getContactMatches, type ContactMatch } from './contactMatchStore';
 import { CONTACT_HASH_LIMIT } from './limits';
 import { isSameAgeGroup } from './eligibility';
 
-const MAX_IN_FILTER_SIZE = 30;
-
 // An empty query is billed as one read, whereas getAll bills each missing document.
 async function findContactMatches(
   context: ServerContext,
   phoneHashes: string[],
 ): Promise<ContactMatch[]> {
   const snapshots = await Promise.all(
-    splitIntoBatches(phoneHashes, MAX_IN_FILTER_SIZE).map(batch =>
+    splitIntoBatches(phoneHashes, MAX_DISJUNCTION_COUNT).map(batch =>
       getContactMatches(context).where('phone_hash', 'in', batch).get(),
     ),
   );

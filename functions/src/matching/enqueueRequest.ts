@@ -1,9 +1,9 @@
-import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 import { ADULT_AGE, getAgeGroup, getBirthdayTime } from '../../../domain/age';
 import type { Intent } from '../../../domain/catalog';
-import type { User } from '../../../domain/documents/user';
 import { OperationError } from '../../../domain/errors';
 import { SEARCH_TTL_MS } from '../../../domain/limits';
+import { getBatchedSnapshot } from '../core/batchedReads';
 import { getUsers, type Stored } from '../core/collections';
 import { retryOnConflict } from '../core/conflicts';
 import type { ServerContext } from '../core/context';
@@ -11,8 +11,6 @@ import type { MemberCaller } from '../core/handler';
 import { loadExcludedIds } from './exclusions';
 import { getPool, getQueueId, type Pool } from './pools';
 import { getQueuedRequests, isSearchRunning, type QueuedRequest } from './requestStore';
-
-type SearcherSnapshots = [DocumentSnapshot<Stored<User>>, DocumentSnapshot<Stored<QueuedRequest>>];
 
 function buildRequest(
   { id, user }: MemberCaller,
@@ -56,8 +54,10 @@ export function enqueueRequest(
   const requestRef = getQueuedRequests(context).doc(userId);
 
   return retryOnConflict(async () => {
-    const snapshots = await context.db.getAll(userRef, requestRef);
-    const [userSnapshot, requestSnapshot] = snapshots as SearcherSnapshots;
+    const [userSnapshot, requestSnapshot] = await Promise.all([
+      getBatchedSnapshot(context, userRef),
+      getBatchedSnapshot(context, requestRef),
+    ]);
     const user = userSnapshot.data();
     if (user?.status !== 'active') {
       throw new OperationError(user?.status === 'suspended' ? 'suspended' : 'unauthenticated');

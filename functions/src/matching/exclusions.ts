@@ -1,23 +1,30 @@
 import { FieldValue, Filter } from 'firebase-admin/firestore';
 import { REMATCH_COOLDOWN_MS } from '../../../domain/limits';
+import { createBatchedReader, MAX_DISJUNCTION_COUNT } from '../core/batchedReads';
 import { getConversations, getTimestamp, getUsers } from '../core/collections';
 import { retryOnConflict, tryWrite } from '../core/conflicts';
 import type { ServerContext } from '../core/context';
 import { getBlocks } from '../safety/blocks/blockStore';
 import { getQueuedRequests } from './requestStore';
 
-async function loadBlockedIds(context: ServerContext, userId: string): Promise<string[]> {
-  const { docs } = await getBlocks(context)
-    .where('blocker_id', '==', userId)
-    .select('blocked_id')
-    .get();
-  return docs.map((block): string => block.get('blocked_id'));
+async function queryBlockedIds(
+  context: ServerContext,
+  userIds: readonly string[],
+): Promise<string[][]> {
+  const { docs } = await getBlocks(context).where('blocker_id', 'in', userIds).get();
+  const blocks = docs.map(snapshot => snapshot.data());
+  return userIds.map(userId =>
+    blocks.filter(block => block.blocker_id === userId).map(block => block.blocked_id),
+  );
 }
 
 /** Partners in conversations that are open, or that closed within REMATCH_COOLDOWN_MS. */
-async function loadRecentPartnerIds(context: ServerContext, userId: string): Promise<string[]> {
+async function queryRecentPartnerIds(
+  context: ServerContext,
+  userIds: readonly string[],
+): Promise<string[][]> {
   const { docs } = await getConversations(context)
-    .where('member_ids', 'array-contains', userId)
+    .where('member_ids', 'array-contains-any', userIds)
     .where(
       Filter.or(
         Filter.where('closed_at', '==', null),
@@ -26,10 +33,18 @@ async function loadRecentPartnerIds(context: ServerContext, userId: string): Pro
     )
     .select('member_ids')
     .get();
-  return docs
-    .flatMap((conversation): string[] => conversation.get('member_ids'))
-    .filter(memberId => memberId !== userId);
+  const memberIdLists = docs.map((conversation): string[] => conversation.get('member_ids'));
+  return userIds.map(userId =>
+    memberIdLists
+      .filter(memberIds => memberIds.includes(userId))
+      .flat()
+      .filter(memberId => memberId !== userId),
+  );
 }
+
+const loadBlockedIds = createBatchedReader(queryBlockedIds, MAX_DISJUNCTION_COUNT);
+// The closed_at filter makes two branches for each user id.
+const loadRecentPartnerIds = createBatchedReader(queryRecentPartnerIds, MAX_DISJUNCTION_COUNT / 2);
 
 export async function loadExcludedIds(context: ServerContext, userId: string): Promise<string[]> {
   const [blockedIds, partnerIds] = await Promise.all([

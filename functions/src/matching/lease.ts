@@ -5,6 +5,7 @@ import type {
   WriteResult,
 } from 'firebase-admin/firestore';
 import { SECOND_MS } from '../../../domain/time';
+import { getBatchedSnapshot } from '../core/batchedReads';
 import { getCollection, getTimestamp, type Stored } from '../core/collections';
 import { tryWrite } from '../core/conflicts';
 import type { ServerContext } from '../core/context';
@@ -53,7 +54,7 @@ export function renewLease(context: ServerContext, lease: Lease): Promise<Lease 
  */
 export async function acquireLease(context: ServerContext, poolId: string): Promise<Lease | null> {
   const ref = getCollection<LeaseDocument>(context, 'match_leases').doc(poolId);
-  const snapshot = await ref.get();
+  const snapshot = await getBatchedSnapshot(context, ref);
   const existing = snapshot.data();
   if (existing && existing.expires_at.toMillis() > context.clock.now()) {
     return null;
