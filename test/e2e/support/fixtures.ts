@@ -2,6 +2,7 @@ import { test as baseTest, expect, type BrowserContext } from '@playwright/test'
 import { createQueryLogger, observeRequests } from '../../../dev/indexes/queryLog';
 import { connectToBackend, type Backend } from './backend';
 import { ConsoleErrors } from './consoleErrors';
+import { detachListeners } from './detachListeners';
 import { createPhoneContext, launchPhone, type PhoneOptions } from './launchPhone';
 import { logBrowserQueries } from './logBrowserQueries';
 import type { Phone } from './phone';
@@ -60,6 +61,7 @@ export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
       phones.push(phone);
       return phone;
     });
+    await Promise.all(phones.map(detachListeners));
     await Promise.all(contexts.map(context => context.close()));
   },
 
