@@ -1,7 +1,7 @@
 import { getBirthdateForAge } from '../../dev/seed/getBirthdateForAge';
 import { DAY_MS } from '../../domain/time';
 import { getOrCreateUserId } from '../../functions/src/accounts/identities';
-import { createMember } from '../support/factories';
+import { createMember, createPair } from '../support/factories';
 import {
   generateDisplayName,
   generateEmail,
@@ -12,7 +12,7 @@ import {
   submitCode,
   submitPrivateDetails,
 } from './steps/account';
-import { createPair, getButton, getConversationRow, openConversation } from './steps/conversation';
+import { getButton, getConversationRow, openConversation } from './steps/conversation';
 import { expect, test } from './support/fixtures';
 
 test('check 1: an under-13 sign-up is refused and leaves no account', async ({

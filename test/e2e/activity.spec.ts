@@ -1,7 +1,6 @@
-import { createMessage } from '../support/factories';
+import { createMessage, createPair } from '../support/factories';
 import { openTab } from './steps/account';
 import {
-  createPair,
   getButton,
   getComposer,
   getConversationRow,

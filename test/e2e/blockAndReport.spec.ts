@@ -1,8 +1,7 @@
-import { createMessage } from '../support/factories';
+import { createMessage, createPair } from '../support/factories';
 import { listReportsBy, requestDeletion } from '../support/safety';
 import { openTab, pressDialogButton } from './steps/account';
 import {
-  createPair,
   getButton,
   getConversationRow,
   getMessage,

@@ -5,6 +5,7 @@ import {
   readStoredCalls,
   startCall,
 } from '../support/calls/callFixtures';
+import { createPair } from '../support/factories';
 import { pressDialogButton } from './steps/account';
 import {
   connectCall,
@@ -20,7 +21,6 @@ import {
 } from './steps/call';
 import { expectAudio, expectSilence } from './steps/callAudio';
 import {
-  createPair,
   getButton,
   getComposer,
   getMessages,

@@ -1,7 +1,6 @@
-import { createFriendship, createMessage } from '../support/factories';
+import { createFriendship, createMessage, createPair } from '../support/factories';
 import { pressDialogButton } from './steps/account';
 import {
-  createPair,
   getButton,
   getComposer,
   getConversationRow,
@@ -52,7 +51,9 @@ test('the introduction card offers three openers, and a tap sends one', async ({
   server,
   openPhone,
 }) => {
-  const { member, partner } = await createPair(server, { interests: ['space'] });
+  const { member, partner } = await createPair(server, {
+    memberOverrides: { interests: ['space'] },
+  });
   const phone = await openPhone({ member });
   await openConversation(phone, partner);
   const openers = phone.page.getByRole('group', { name: 'Tap one to send it' }).getByRole('button');
@@ -93,11 +94,9 @@ test('both members see what a correction changed, in a script without spaces', a
   server,
   openPhone,
 }) => {
-  const { member, partner, conversation } = await createPair(
-    server,
-    {},
-    { intent: 'language_practice' },
-  );
+  const { member, partner, conversation } = await createPair(server, {
+    conversationOverrides: { intent: 'language_practice' },
+  });
   await createMessage(server, conversation.id, partner.id, { body: '私は猫を好きです' });
   const [phone, partnerPhone] = await openConversationOnBothPhones(openPhone, member, partner);
 
@@ -145,7 +144,9 @@ test('a teen is asked before sending contact details to a non-friend', async ({
   server,
   openPhone,
 }) => {
-  const { member, partner, conversation } = await createPair(server, { age: 15 });
+  const { member, partner, conversation } = await createPair(server, {
+    memberOverrides: { age: 15 },
+  });
   const phone = await openPhone({ member });
   await openConversation(phone, partner);
 

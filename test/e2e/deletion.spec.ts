@@ -1,7 +1,7 @@
-import { createFriendship, createMember, createMessage } from '../support/factories';
+import { createFriendship, createMember, createMessage, createPair } from '../support/factories';
 import { readUser, requestDeletion, suspendAfterReport } from '../support/safety';
 import { openTab, signIn } from './steps/account';
-import { createPair, getButton, getMessage, openConversation } from './steps/conversation';
+import { getButton, getMessage, openConversation } from './steps/conversation';
 import { openSetting, submitDeletion } from './steps/safety';
 import { expect, test } from './support/fixtures';
 

@@ -1,8 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../../domain/time';
-import { createFriendship, createMember } from '../support/factories';
+import { createFriendship, createMember, createPair } from '../support/factories';
 import { openTab, pressDialogButton } from './steps/account';
 import {
-  createPair,
   getButton,
   getComposer,
   openConversation,

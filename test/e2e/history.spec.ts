@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { DAY_MS } from '../../domain/time';
-import { createMessage } from '../support/factories';
-import { createPair, getButton, getMessage, openConversation } from './steps/conversation';
+import { createMessage, createPair } from '../support/factories';
+import { getButton, getMessage, openConversation } from './steps/conversation';
 import type { Backend } from './support/backend';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';

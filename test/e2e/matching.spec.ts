@@ -1,5 +1,5 @@
 import { SEARCH_TTL_MS } from '../../domain/limits';
-import { createMember } from '../support/factories';
+import { createMember, createPair } from '../support/factories';
 import {
   completeOnboarding,
   generateDisplayName,
@@ -8,13 +8,7 @@ import {
   pressDialogButton,
   signIn,
 } from './steps/account';
-import {
-  createPair,
-  getButton,
-  getMessage,
-  openConversation,
-  sendText,
-} from './steps/conversation';
+import { getButton, getMessage, openConversation, sendText } from './steps/conversation';
 import type { Backend } from './support/backend';
 import { expect, test, waitForPushRegistration } from './support/fixtures';
 

@@ -4,6 +4,7 @@ import {
   createFriendship,
   createMember,
   createMessage,
+  createPair,
 } from '../support/factories';
 import {
   createModerator,
@@ -13,7 +14,6 @@ import {
 } from '../support/safety';
 import { openTab, pressDialogButton } from './steps/account';
 import {
-  createPair,
   getButton,
   getConversationRow,
   getMessage,

@@ -1,6 +1,6 @@
-import { createConversation, createMember, createMessage } from '../support/factories';
+import { createConversation, createMember, createMessage, createPair } from '../support/factories';
 import { openTab } from './steps/account';
-import { createPair, getMessage, openConversation } from './steps/conversation';
+import { getMessage, openConversation } from './steps/conversation';
 import { expect, test, waitForPushRegistration } from './support/fixtures';
 
 test('a notification opens its conversation from a cold start', async ({ server, openPhone }) => {

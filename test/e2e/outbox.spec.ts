@@ -1,7 +1,6 @@
-import { createConversation, createMember, createMessage } from '../support/factories';
+import { createConversation, createMember, createMessage, createPair } from '../support/factories';
 import { openTab, pressDialogButton, signIn } from './steps/account';
 import {
-  createPair,
   getButton,
   getComposer,
   getConversationRow,

@@ -1,6 +1,5 @@
-import { createFriendship } from '../support/factories';
+import { createFriendship, createPair } from '../support/factories';
 import {
-  createPair,
   getButton,
   getComposer,
   openConversation,
@@ -13,7 +12,10 @@ test('check 8: only adult friends get the photo button, and a forged teen photo 
   server,
   openPhone,
 }) => {
-  const [adults, teens] = await Promise.all([createPair(server), createPair(server, { age: 16 })]);
+  const [adults, teens] = await Promise.all([
+    createPair(server),
+    createPair(server, { memberOverrides: { age: 16 } }),
+  ]);
   await Promise.all(
     [adults, teens].map(({ conversation }) => createFriendship(server, conversation)),
   );

@@ -1,6 +1,6 @@
+import { createPair } from '../support/factories';
 import { pressDialogButton } from './steps/account';
 import {
-  createPair,
   getButton,
   getComposer,
   getMessages,

@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { enqueueMessage } from '../../app/services/outbox/outboxActions';
+import { createPair } from '../support/factories';
 import { NodeDevice } from '../support/nodeDevice';
 import { waitForEmptyOutbox } from '../support/nodeDeviceWaits';
-import { createPair } from '../support/safety';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();

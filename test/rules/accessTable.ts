@@ -1,6 +1,7 @@
 import { serverTimestamp, where, type QueryConstraint } from 'firebase/firestore';
 import { DEFAULT_PREFERENCES } from '../../domain/documents/user';
-import { buildDevice, buildSignal, buildTextMessage } from './support';
+import { buildTextMessage } from '../support/clientMessages';
+import { buildDevice, buildSignal } from './support';
 
 const OWNER_ID = 'owner';
 const PARTNER_ID = 'partner';

@@ -1,12 +1,12 @@
 import { addDoc, collection, Timestamp } from 'firebase/firestore';
 import { setUpTestServer } from '../support/testServer';
-import { buildSignal, createPair, getOutcome, type Pair } from './support';
+import { buildSignal, createConnectedPair, getOutcome, type Pair } from './support';
 
 const server = setUpTestServer();
 let pair: Pair;
 
 beforeAll(async () => {
-  pair = await createPair(server);
+  pair = await createConnectedPair(server);
 });
 
 async function sendSignal(changes: object, callState = 'active') {

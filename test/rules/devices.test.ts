@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { doc, setDoc, Timestamp } from 'firebase/firestore';
 import { DAY_MS } from '../../domain/time';
 import { setUpTestServer } from '../support/testServer';
-import { buildDevice, createPair, getOutcome, type Pair } from './support';
+import { buildDevice, createConnectedPair, getOutcome, type Pair } from './support';
 
 const server = setUpTestServer();
 let pair: Pair;
 
 beforeAll(async () => {
-  pair = await createPair(server);
+  pair = await createConnectedPair(server);
 });
 
 function registerDevice(changes: object, idPrefix = pair.memberId) {

@@ -9,15 +9,16 @@ import {
 import { buildMediaKey, type MediaKeyParts } from '../../domain/media';
 import { HOUR_MS } from '../../domain/time';
 import { getTimestamp, getUsers } from '../../functions/src/core/collections';
+import { buildTextMessage } from '../support/clientMessages';
 import { createMessage } from '../support/factories';
 import { setUpTestServer } from '../support/testServer';
-import { buildTextMessage, createPair, getOutcome, type Pair } from './support';
+import { createConnectedPair, getOutcome, type Pair } from './support';
 
 const server = setUpTestServer();
 let pair: Pair;
 
 beforeAll(async () => {
-  pair = await createPair(server);
+  pair = await createConnectedPair(server);
 });
 
 function getMessageRef({ client, conversationId }: Pair, messageId: string = randomUUID()) {
@@ -146,11 +147,11 @@ describe.each([
   ['an AI conversation', { kind: 'ai' }],
 ] as const)('in %s', (_description, overrides) => {
   test('a member cannot send', async () => {
-    expect(await sendText(await createPair(server, overrides))).toBe('denied');
+    expect(await sendText(await createConnectedPair(server, overrides))).toBe('denied');
   });
 
   test('a member can read', async () => {
-    const reader = await createPair(server, overrides);
+    const reader = await createConnectedPair(server, overrides);
     const { id } = await createMessage(server, reader.conversationId, null);
 
     expect(await getOutcome(getDoc(getMessageRef(reader, id)))).toBe('allowed');
@@ -160,7 +161,7 @@ describe.each([
 test.each(['suspended', 'deleted'] as const)(
   'the status %s applies to an existing connection',
   async status => {
-    const sender = await createPair(server);
+    const sender = await createConnectedPair(server);
     expect(await sendText(sender)).toBe('allowed');
 
     await getUsers(server).doc(sender.memberId).update({ status });

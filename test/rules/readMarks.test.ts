@@ -2,7 +2,7 @@ import { doc, serverTimestamp, setDoc, Timestamp } from 'firebase/firestore';
 import { HOUR_MS } from '../../domain/time';
 import { getTimestamp } from '../../functions/src/core/collections';
 import { setUpTestServer } from '../support/testServer';
-import { createPair, getOutcome, type Pair } from './support';
+import { createConnectedPair, getOutcome, type Pair } from './support';
 
 const server = setUpTestServer();
 const PAST_TIME = Timestamp.fromMillis(Date.now() - HOUR_MS);
@@ -19,7 +19,7 @@ describe('shared activity', () => {
     ['typing at the server time', { typing_at: serverTimestamp() }],
     ['the end of typing', { typing_at: null }],
   ])('is allowed with %s', async (_description, fields) => {
-    expect(await writeActivity(await createPair(server), fields)).toBe('allowed');
+    expect(await writeActivity(await createConnectedPair(server), fields)).toBe('allowed');
   });
 
   test.each([
@@ -28,11 +28,11 @@ describe('shared activity', () => {
     ['a forged typing time', { typing_at: FUTURE_TIME }],
     ['an unknown field', { note: 'Hidden text' }],
   ])('is denied with %s', async (_description, fields) => {
-    expect(await writeActivity(await createPair(server), fields)).toBe('denied');
+    expect(await writeActivity(await createConnectedPair(server), fields)).toBe('denied');
   });
 
   test('accepts a read mark beside an earlier typing time', async () => {
-    const pair = await createPair(server);
+    const pair = await createConnectedPair(server);
     await writeActivity(pair, { typing_at: serverTimestamp() });
 
     expect(await writeActivity(pair, { read_at: PAST_TIME })).toBe('allowed');
@@ -42,7 +42,7 @@ describe('shared activity', () => {
     ['closed', { closed_at: getTimestamp(server) }],
     ['unaccepted', { accepted: false }],
   ])('is denied if the conversation is %s', async (_description, overrides) => {
-    const pair = await createPair(server, overrides);
+    const pair = await createConnectedPair(server, overrides);
 
     expect(await writeActivity(pair, { typing_at: serverTimestamp() })).toBe('denied');
   });
@@ -53,7 +53,7 @@ describe('private read positions', () => {
     ['positions that are not a map', { positions: [1] }],
     ['an unknown field', { positions: {}, is_premium: true }],
   ])('are denied with %s', async (_description, fields) => {
-    const { client, memberId } = await createPair(server);
+    const { client, memberId } = await createConnectedPair(server);
 
     expect(await getOutcome(setDoc(doc(client, 'read_positions', memberId), fields))).toBe(
       'denied',

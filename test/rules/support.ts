@@ -1,6 +1,5 @@
 import { serverTimestamp } from 'firebase/firestore';
-import { MESSAGE_DEFAULTS } from '../../domain/documents/message';
-import { createConversation, createMember } from '../support/factories';
+import { createPair, type createConversation } from '../support/factories';
 import type { TestServer } from '../support/testServer';
 
 /** Rethrows any error other than a denial by the rules. */
@@ -17,12 +16,13 @@ export async function getOutcome(request: Promise<unknown>) {
 }
 
 /** Creates two members in an open conversation, and a client signed in as the first. */
-export async function createPair(
+export async function createConnectedPair(
   server: TestServer,
   overrides?: Parameters<typeof createConversation>[3],
 ) {
-  const [member, partner] = await Promise.all([createMember(server), createMember(server)]);
-  const conversation = await createConversation(server, member, partner, overrides);
+  const { member, partner, conversation } = await createPair(server, {
+    conversationOverrides: overrides,
+  });
   return {
     memberId: member.id,
     partnerId: partner.id,
@@ -31,18 +31,7 @@ export async function createPair(
   };
 }
 
-export type Pair = Awaited<ReturnType<typeof createPair>>;
-
-export function buildTextMessage(conversationId: string, senderId: string) {
-  return {
-    ...MESSAGE_DEFAULTS,
-    conversation_id: conversationId,
-    sender_id: senderId,
-    type: 'text',
-    body: 'Hello',
-    created_at: serverTimestamp(),
-  };
-}
+export type Pair = Awaited<ReturnType<typeof createConnectedPair>>;
 
 export function buildDevice(userId: string) {
   return {

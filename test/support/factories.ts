@@ -63,6 +63,25 @@ export async function createConversation(
   return { ...conversation, id };
 }
 
+interface PairOptions {
+  existingPartner?: TestMember;
+  memberOverrides?: MemberOverrides;
+  conversationOverrides?: Partial<Stored<Conversation>>;
+}
+
+/** Creates two members, or one beside `existingPartner`, and their conversation. */
+export async function createPair(
+  context: ServerContext,
+  { existingPartner, memberOverrides, conversationOverrides }: PairOptions = {},
+) {
+  const [member, partner] = await Promise.all([
+    createMember(context, memberOverrides),
+    existingPartner ?? createMember(context, memberOverrides),
+  ]);
+  const conversation = await createConversation(context, member, partner, conversationOverrides);
+  return { member, partner, conversation };
+}
+
 /** Creates an accepted friendship between the two members of `conversation`. */
 export async function createFriendship(
   context: ServerContext,

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { doc, serverTimestamp, setDoc, type Firestore } from 'firebase/firestore';
 import sharp from 'sharp';
-import { MESSAGE_DEFAULTS } from '../../domain/documents/message';
 import type { ReportReason } from '../../domain/documents/user';
 import { buildMediaKey, type MediaKind } from '../../domain/media';
 import { getConversations, getMessages, getUsers } from '../../functions/src/core/collections';
 import type { ServerContext } from '../../functions/src/core/context';
 import { getReports } from '../../functions/src/safety/reports/reportStore';
-import { createConversation, createMember, deliverMessage, type TestMember } from './factories';
+import { createMember, createPair, deliverMessage, type TestMember } from './factories';
 import type { TestServer } from './testServer';
 
 /** The part that the functions tests and the browser tests have in common. */
@@ -45,15 +43,6 @@ export function createModerator(server: Server) {
   return createMember(server, { role: 'moderator' });
 }
 
-/** Creates a member, and their conversation with `existingPartner` or with another new member. */
-export async function createPair(server: Server, existingPartner?: TestMember) {
-  const [member, partner] = await Promise.all([
-    createMember(server),
-    existingPartner ?? createMember(server),
-  ]);
-  return { member, partner, conversation: await createConversation(server, member, partner) };
-}
-
 /** Reports the partner in `conversationId`, and returns the reporter's open report. */
 export async function submitReport(
   server: Server,
@@ -71,7 +60,7 @@ export async function reportFromNewMember(
   reported: TestMember,
   reason: ReportReason = 'harassment',
 ) {
-  const { member, conversation } = await createPair(server, reported);
+  const { member, conversation } = await createPair(server, { existingPartner: reported });
   return submitReport(server, member.id, conversation.id, { reason });
 }
 
@@ -122,17 +111,5 @@ export async function deliverMedia(
     type: kind,
     body: '',
     media_key: key,
-  });
-}
-
-/** Writes a text message as the app does, under the security rules. */
-export function writeClientMessage(client: Firestore, conversationId: string, senderId: string) {
-  return setDoc(doc(client, 'conversations', conversationId, 'messages', randomUUID()), {
-    ...MESSAGE_DEFAULTS,
-    conversation_id: conversationId,
-    sender_id: senderId,
-    type: 'text',
-    body: 'Hello',
-    created_at: serverTimestamp(),
   });
 }

@@ -12,6 +12,26 @@ interface Participant {
   interests: Interest[];
 }
 
+type StateField =
+  | 'last_message'
+  | 'recent_messages'
+  | 'history_revision'
+  | 'created_at'
+  | 'last_message_at'
+  | 'closed_at';
+
+export function buildInitialState(context: ServerContext): Pick<Stored<Conversation>, StateField> {
+  const createdAt = getTimestamp(context);
+  return {
+    last_message: null,
+    recent_messages: [],
+    history_revision: 0,
+    created_at: createdAt,
+    last_message_at: createdAt,
+    closed_at: null,
+  };
+}
+
 /** Sorts the ids into member_a and member_b, so that one query finds a pair's conversations. */
 export function buildHumanConversation(
   context: ServerContext,
@@ -19,7 +39,6 @@ export function buildHumanConversation(
   origin: { intent: Intent | null; accepted: boolean },
 ): Stored<Conversation> {
   const [memberA, memberB] = first.id < second.id ? [first, second] : [second, first];
-  const createdAt = getTimestamp(context);
   return {
     ...origin,
     kind: 'human',
@@ -28,12 +47,7 @@ export function buildHumanConversation(
     member_ids: [memberA.id, memberB.id],
     member_names: { [memberA.id]: memberA.display_name, [memberB.id]: memberB.display_name },
     shared_interests: memberA.interests.filter(interest => memberB.interests.includes(interest)),
-    last_message: null,
-    recent_messages: [],
-    history_revision: 0,
-    created_at: createdAt,
-    last_message_at: createdAt,
-    closed_at: null,
+    ...buildInitialState(context),
   };
 }
 

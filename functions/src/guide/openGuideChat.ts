@@ -1,13 +1,13 @@
 import type { Conversation } from '../../../domain/documents/conversation';
 import { OperationError, requireProvider } from '../../../domain/errors';
 import { getGuideConversationId } from '../../../domain/guide/conversation';
-import { getConversations, getTimestamp, getUsers, type Stored } from '../core/collections';
+import { buildInitialState } from '../conversations/conversationStore';
+import { getConversations, getUsers, type Stored } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import type { Handler } from '../core/handler';
 import { getUsageRef } from './usageStore';
 
 function buildGuideConversation(context: ServerContext, userId: string): Stored<Conversation> {
-  const createdAt = getTimestamp(context);
   return {
     kind: 'ai',
     member_a: userId,
@@ -17,12 +17,7 @@ function buildGuideConversation(context: ServerContext, userId: string): Stored<
     accepted: true,
     intent: null,
     shared_interests: [],
-    last_message: null,
-    recent_messages: [],
-    history_revision: 0,
-    created_at: createdAt,
-    last_message_at: createdAt,
-    closed_at: null,
+    ...buildInitialState(context),
   };
 }
 

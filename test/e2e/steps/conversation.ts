@@ -1,31 +1,8 @@
 import type { Locator } from '@playwright/test';
-import {
-  createConversation,
-  createMember,
-  type MemberOverrides,
-  type TestMember,
-} from '../../support/factories';
-import type { Backend } from '../support/backend';
+import type { TestMember } from '../../support/factories';
 import { expect } from '../support/fixtures';
 import type { PhoneOptions } from '../support/launchPhone';
 import type { Phone } from '../support/phone';
-
-/** Creates two members and an open conversation between them. */
-export async function createPair(
-  server: Backend,
-  overrides: MemberOverrides = {},
-  conversationOverrides = {},
-) {
-  const [member, partner] = await Promise.all([
-    createMember(server, overrides),
-    createMember(server, overrides),
-  ]);
-  return {
-    member,
-    partner,
-    conversation: await createConversation(server, member, partner, conversationOverrides),
-  };
-}
 
 export function getButton({ page }: Phone, name: string) {
   return page.getByRole('button', { name, exact: true });

@@ -1,14 +1,14 @@
 import { REMATCH_COOLDOWN_MS } from '../../../domain/limits';
 import { getFriendships, getMatchRequests } from '../../../functions/src/core/collections';
 import { getBlocks, isBlockedEitherWay } from '../../../functions/src/safety/blocks/blockStore';
-import { createConversation, createFriendship, createMember } from '../../support/factories';
+import { writeClientMessage } from '../../support/clientMessages';
 import {
+  createConversation,
+  createFriendship,
+  createMember,
   createPair,
-  deleteAndPurge,
-  readConversation,
-  readUser,
-  writeClientMessage,
-} from '../../support/safety';
+} from '../../support/factories';
+import { deleteAndPurge, readConversation, readUser } from '../../support/safety';
 import { setUpTestServer } from '../../support/testServer';
 
 const server = setUpTestServer();

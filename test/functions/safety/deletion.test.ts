@@ -4,9 +4,8 @@ import { getOrCreateUserId } from '../../../functions/src/accounts/identities';
 import { buildServerMessage } from '../../../functions/src/conversations/buildServerMessage';
 import { handleMessageCreated } from '../../../functions/src/conversations/handleMessageCreated';
 import { getMessages } from '../../../functions/src/core/collections';
-import { createMember, createMessage } from '../../support/factories';
+import { createMember, createMessage, createPair } from '../../support/factories';
 import {
-  createPair,
   deleteAndPurge,
   readConversation,
   readMessage,

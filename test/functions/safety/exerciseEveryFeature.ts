@@ -6,13 +6,13 @@ import { getMatchRequests } from '../../../functions/src/core/collections';
 import {
   createDevice,
   createMember,
+  createPair,
   deliverMessage,
   type TestMember,
 } from '../../support/factories';
 import {
   buildSanction,
   createModerator,
-  createPair,
   createPhotoBytes,
   deliverMedia,
   submitReport,
@@ -92,7 +92,7 @@ async function addContacts(server: TestServer, userId: string) {
 
 /** Each report also creates a block. */
 async function exchangeReports(server: TestServer, member: TestMember) {
-  const { member: other, conversation } = await createPair(server, member);
+  const { member: other, conversation } = await createPair(server, { existingPartner: member });
   await deliverMedia(server, conversation.id, member.id, 'voice');
   await submitReport(server, member.id, conversation.id);
   const report = await submitReport(server, other.id, conversation.id);

@@ -1,9 +1,8 @@
 import { collection, getDocs } from 'firebase/firestore';
-import { createMember, deliverMessage } from '../../support/factories';
+import { createMember, createPair, deliverMessage } from '../../support/factories';
 import {
   buildSanction,
   createModerator,
-  createPair,
   deliverMedia,
   readConversation,
   readMessage,
@@ -18,7 +17,9 @@ const server = setUpTestServer();
 /** Returns an open report on one message, and a valid input for each operation on it. */
 async function createCase(reportedRole: 'member' | 'moderator' = 'member') {
   const reported = await createMember(server, { role: reportedRole });
-  const { member: reporter, conversation } = await createPair(server, reported);
+  const { member: reporter, conversation } = await createPair(server, {
+    existingPartner: reported,
+  });
   const message = await deliverMessage(server, conversation.id, reported.id, { body: 'Abuse' });
   const report = await submitReport(server, reporter.id, conversation.id);
   const evidenceInput = { report_id: report.id, evidence_id: `${conversation.id}_${message.id}` };

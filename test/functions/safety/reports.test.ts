@@ -2,10 +2,9 @@ import { operations } from '../../../domain/operations';
 import { MAX_STATEMENT_COUNT } from '../../../domain/safety/limits';
 import { DAY_MS } from '../../../domain/time';
 import { isBlockedEitherWay } from '../../../functions/src/safety/blocks/blockStore';
-import { createMember, createMessage } from '../../support/factories';
+import { createMember, createMessage, createPair } from '../../support/factories';
 import {
   createModerator,
-  createPair,
   deleteAndPurge,
   deliverMedia,
   listReportsBy,

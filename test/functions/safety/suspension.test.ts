@@ -2,11 +2,16 @@ import { DAY_MS } from '../../../domain/time';
 import { getOrCreateUserId } from '../../../functions/src/accounts/identities';
 import { getMatchRequests } from '../../../functions/src/core/collections';
 import { issueVerificationCode } from '../../../functions/src/core/verificationCodes';
-import { createConversation, createFriendship, createMember } from '../../support/factories';
+import { writeClientMessage } from '../../support/clientMessages';
+import {
+  createConversation,
+  createFriendship,
+  createMember,
+  createPair,
+} from '../../support/factories';
 import {
   buildSanction,
   createModerator,
-  createPair,
   deleteAndPurge,
   readUser,
   reportFromNewMember,
@@ -14,7 +19,6 @@ import {
   requestDeletion,
   submitReport,
   suspendAfterReport,
-  writeClientMessage,
 } from '../../support/safety';
 import { setUpTestServer } from '../../support/testServer';
 
