@@ -1,6 +1,7 @@
+import { FEEDS } from '../../functions/src/news/publishers';
 import type { ServerPorts } from '../../functions/src/ports';
 import { getOrigin } from '../addresses';
-import { createLocalFetchFeed } from '../news/createLocalFetchFeed';
+import { listFictionalFeeds } from '../news/fictionalFeeds';
 import { createDevIceProvider } from '../standIns/createDevIceProvider';
 import { createDiskMediaStorage, type DiskMediaStorage } from '../standIns/diskMediaStorage';
 import { fixedTextGuide } from '../standIns/fixedTextGuide';
@@ -29,6 +30,7 @@ export function createDevPorts(): DevPorts {
     mediaStorage: createDiskMediaStorage(dataDirectory, origin),
     guide: fixedTextGuide,
     iceProvider: createDevIceProvider(),
-    fetchFeed: liveNews === 'true' ? fetch : createLocalFetchFeed(origin),
+    feeds: liveNews === 'true' ? FEEDS : listFictionalFeeds(origin),
+    fetchFeed: fetch,
   };
 }

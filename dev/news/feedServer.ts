@@ -1,8 +1,11 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { NEWS_CATEGORIES } from '../../domain/news/categories';
-import { FEEDS } from '../../functions/src/news/publishers';
-import { getLocalFeedPath } from './createLocalFetchFeed';
-import { renderAboutPage, renderArticlePage, renderFeed } from './fictionalFeeds';
+import {
+  listFictionalFeeds,
+  renderAboutPage,
+  renderArticlePage,
+  renderFeed,
+} from './fictionalFeeds';
 import { HEADLINES } from './headlines';
 
 const PAGE_BY_PATH = new Map([
@@ -18,10 +21,11 @@ const PAGE_BY_PATH = new Map([
 /** Serves the made-up feeds and article pages. Returns false if the path is neither. */
 export function handleNewsRequest(request: IncomingMessage, response: ServerResponse): boolean {
   const [path = ''] = (request.url ?? '').split('?');
-  const feed = FEEDS.find(({ url }) => getLocalFeedPath(url) === path);
+  const origin = `http://${request.headers.host}`;
+  const feed = listFictionalFeeds(origin).find(({ url }) => url === origin + path);
   if (feed) {
     response.writeHead(200, { 'Content-Type': 'application/rss+xml; charset=utf-8' });
-    response.end(renderFeed(feed, `http://${request.headers.host}`, Date.now()));
+    response.end(renderFeed(feed, origin, Date.now()));
     return true;
   }
   const page = PAGE_BY_PATH.get(path);

@@ -1,10 +1,28 @@
-import type { NewsCategory } from '../../domain/news/categories';
+import { LEANS, NEWS_CATEGORIES, type Lean, type NewsCategory } from '../../domain/news/categories';
 import { HOUR_MS, MINUTE_MS, toUtcDate } from '../../domain/time';
-import { FEEDS, type Feed } from '../../functions/src/news/publishers';
+import type { Feed } from '../../functions/src/news/publishers';
 import { HEADLINES } from './headlines';
 
 const PUBLICATION_INTERVAL_MS = 47 * MINUTE_MS;
 const DESCRIPTION = 'A made-up story for trying Porchlight. No publisher wrote it.';
+
+const PUBLISHER_BY_LEAN: Record<Lean, string> = {
+  left: 'Example Courier',
+  centre: 'Sample Bulletin',
+  right: 'Fiction Herald',
+};
+
+/** One feed for each category and lean, served by handleNewsRequest at `origin`. */
+export function listFictionalFeeds(origin: string): Feed[] {
+  return NEWS_CATEGORIES.flatMap(category =>
+    LEANS.map(lean => ({
+      publisher: PUBLISHER_BY_LEAN[lean],
+      lean,
+      category,
+      url: `${origin}/news/feeds/${category}/${lean}`,
+    })),
+  );
+}
 
 function renderItem(category: NewsCategory, index: number, origin: string, nowMs: number): string {
   const publishedAt = nowMs - (nowMs % HOUR_MS) - index * PUBLICATION_INTERVAL_MS;
@@ -19,9 +37,8 @@ function renderItem(category: NewsCategory, index: number, origin: string, nowMs
 
 /** Returns RSS with the feed's share of the headlines of its category. */
 export function renderFeed(feed: Feed, origin: string, nowMs: number): string {
-  const categoryFeeds = FEEDS.filter(({ category }) => category === feed.category);
   const items = [...HEADLINES[feed.category].keys()]
-    .filter(index => categoryFeeds[index % categoryFeeds.length] === feed)
+    .filter(index => LEANS[index % LEANS.length] === feed.lean)
     .map(index => renderItem(feed.category, index, origin, nowMs));
   return `<?xml version="1.0" encoding="UTF-8"?>
 <rss version="2.0">

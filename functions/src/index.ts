@@ -4,6 +4,7 @@ import { systemClock } from '../../domain/time';
 import { createCoturnIceProvider } from './calls/createCoturnIceProvider';
 import { createCloudFunctions } from './createCloudFunctions';
 import { createSmtpMailer } from './mail/createSmtpMailer';
+import { FEEDS } from './news/publishers';
 import { createServerProviders, PROVIDER_SECRET_NAMES } from './providers';
 
 const hashSecret = defineSecret('HASH_SECRET');
@@ -25,5 +26,6 @@ export const { api, onMessageCreated, onDeviceWritten, scheduled } = createCloud
   hashSecret: hashSecret.value(),
   mailer: createSmtpMailer(smtpUrl.value(), mailFromAddress.value()),
   iceProvider: createCoturnIceProvider(turnUrls.value().split(/\s*,\s*/), turnSecret.value()),
+  feeds: FEEDS,
   fetchFeed: fetch,
 }));

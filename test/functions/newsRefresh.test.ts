@@ -1,13 +1,13 @@
 import type { RequestListener } from 'node:http';
 import * as logger from 'firebase-functions/logger';
-import { createLocalFetchFeed, getLocalFeedPath } from '../../dev/news/createLocalFetchFeed';
 import { handleNewsRequest } from '../../dev/news/feedServer';
+import { listFictionalFeeds } from '../../dev/news/fictionalFeeds';
 import type { NewsArticle } from '../../domain/documents/news';
 import { LEANS, NEWS_CATEGORIES } from '../../domain/news/categories';
 import { DAY_MS, HOUR_MS } from '../../domain/time';
 import { FEED_TIMEOUT_MS } from '../../functions/src/news/downloadFeed';
 import { ITEM_TTL_MS, MAX_ITEMS_PER_FEED } from '../../functions/src/news/newsItems';
-import { FEEDS, type Feed } from '../../functions/src/news/publishers';
+import type { Feed } from '../../functions/src/news/publishers';
 import { refreshNews } from '../../functions/src/news/refreshNews';
 import { buildNestedEntityFeed, buildRssFeed, buildRssItem } from '../fixtures/newsFeeds';
 import {
@@ -237,10 +237,10 @@ test.each(['general', 'politics'] as const)(
 );
 
 test('the sweep fills every category from the development feeds', async () => {
-  const localUrls = FEEDS.map(({ url }) =>
-    publishers.setRoute(getLocalFeedPath(url), handleNewsRequest),
-  );
-  server.fetchFeed = createLocalFetchFeed(new URL(localUrls[0]).origin);
+  server.feeds = listFictionalFeeds('').map(feed => ({
+    ...feed,
+    url: publishers.setRoute(feed.url, handleNewsRequest),
+  }));
 
   await server.runSweep('refreshNews');
 

@@ -6,6 +6,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { terminate, type Firestore } from 'firebase/firestore';
 import { createQueryLogger, observeRequests } from '../../dev/indexes/queryLog';
 import type { ServerContext } from '../../functions/src/core/context';
+import { FEEDS } from '../../functions/src/news/publishers';
 import type { ServerPorts } from '../../functions/src/ports';
 import { createClientFirestore, type SignInProvider } from './clientFirestore';
 import { InMemoryMediaStorage } from './inMemoryMedia';
@@ -32,6 +33,7 @@ function createTestPorts() {
     mediaStorage: new InMemoryMediaStorage(clock),
     guide: new RecordingGuide(),
     iceProvider,
+    feeds: FEEDS,
     fetchFeed,
   } satisfies ServerPorts;
 }

@@ -11,7 +11,7 @@ import {
   type FeedRecord,
   type NewsContext,
 } from './newsStore';
-import { FEEDS, type Feed } from './publishers';
+import type { Feed } from './publishers';
 
 function applyDownload(
   feed: Feed,
@@ -46,7 +46,7 @@ async function refreshFeed(context: NewsContext, feed: Feed): Promise<NewsItem[]
 }
 
 /** Updates the stored items of every feed, then rebuilds the sections from them. */
-export async function refreshNews(context: NewsContext, feeds: Feed[] = FEEDS): Promise<void> {
+export async function refreshNews(context: NewsContext, feeds: Feed[]): Promise<void> {
   const itemsByFeed = await pLimit(MAX_CONCURRENT_DOWNLOADS).map(feeds, feed =>
     refreshFeed(context, feed),
   );

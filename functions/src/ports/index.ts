@@ -1,4 +1,5 @@
 import type { Clock } from '../../../domain/time';
+import type { Feed } from '../news/publishers';
 import type { GuideProvider } from './guide';
 import type { IceProvider } from './iceProvider';
 import type { Mailer } from './mailer';
@@ -20,6 +21,7 @@ export interface ServerPorts extends ServerProviders {
   hashSecret: string;
   mailer: Mailer;
   iceProvider: IceProvider;
+  feeds: Feed[];
   /** Performs the HTTP request for a publisher's feed. */
   fetchFeed(url: string, init: RequestInit): Promise<Response>;
 }
