@@ -1,5 +1,5 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import { collapseWhitespace, removeInvisibleCharacters, toAsciiDigits } from './text';
@@ -12,6 +12,8 @@ const DIALLING_SUFFIX = /(\d) ?[,;][\d ,;*#]*$/;
 
 // Mexico retired its mobile (1, 044, 045) and long-distance (01) prefixes in 2019.
 const RETIRED_MEXICAN_PREFIX = /^\+52(?:0?1|04[45])(?=\d{10}$)/;
+
+const textEncoder = new TextEncoder();
 
 function normalizeCharacters(typed: string): string {
   const folded = toAsciiDigits(removeInvisibleCharacters(typed).normalize('NFKC'));
@@ -39,7 +41,7 @@ export function toE164(typed: string, region: string): string | null {
 
 /** Returns the SHA-256 of an E.164 number, in hexadecimal. */
 export function hashPhoneNumber(e164: string): string {
-  return bytesToHex(sha256(utf8ToBytes(e164)));
+  return bytesToHex(sha256(textEncoder.encode(e164)));
 }
 
 /** Wraps a number in a left-to-right isolate, so right-to-left text does not reorder its groups. */

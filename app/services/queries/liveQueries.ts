@@ -41,16 +41,19 @@ export function createLiveQueryRegistry(
 
   function attachListener(registration: Registration, previousFailureCount: number): void {
     const { queryKey } = registration.liveQuery;
+    const failureKey = buildFailureKey(queryKey);
     let failureCount = previousFailureCount;
     registration.detach = registration.liveQuery.subscribe({
       onData(data) {
         failureCount = 0;
         queryClient.setQueryData(queryKey, data);
-        queryClient.setQueryData(buildFailureKey(queryKey), false);
+        if (queryClient.getQueryData(failureKey)) {
+          queryClient.setQueryData(failureKey, false);
+        }
       },
       onError() {
         failureCount += 1;
-        queryClient.setQueryData(buildFailureKey(queryKey), true);
+        queryClient.setQueryData(failureKey, true);
         registration.detach = ports.clock.setTimer(
           () => attachListener(registration, failureCount),
           getBackoffDelay(failureCount),
