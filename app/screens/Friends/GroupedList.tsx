@@ -44,7 +44,7 @@ export function GroupedList<Item>({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={4}
+      initialNumToRender={6}
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={10}
       windowSize={5}

@@ -20,9 +20,6 @@ export function ContactBrowser(): ReactNode {
   if (error) {
     return <LoadingState error={error} onRetry={refreshContacts} />;
   }
-  if (!deferredList) {
-    return <LoadProgress percent={progressPercent} />;
-  }
   return (
     <>
       <SearchBar text={searchText} onChangeText={setSearchText}>
@@ -30,14 +27,19 @@ export function ContactBrowser(): ReactNode {
           icon="refresh"
           label={t('contacts.refresh')}
           isLoading={isRefreshing}
+          isDisabled={!deferredList}
           onPress={refreshContacts}
         />
       </SearchBar>
-      <ContactResults
-        contactList={deferredList}
-        searchText={deferredSearchText}
-        findRelationship={findRelationship}
-      />
+      {deferredList ? (
+        <ContactResults
+          contactList={deferredList}
+          searchText={deferredSearchText}
+          findRelationship={findRelationship}
+        />
+      ) : (
+        <LoadProgress percent={progressPercent} />
+      )}
     </>
   );
 }

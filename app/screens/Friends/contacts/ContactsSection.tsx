@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -15,8 +15,10 @@ export function ContactsSection(): ReactNode {
   const { status, requestPermission, openSettings } = usePermission('contacts');
   const shareInvite = useInvite();
   const showError = useErrorToast();
+  // A query result renders synchronously, whereas a deferred value renders in short tasks.
+  const deferredStatus = useDeferredValue(status);
 
-  switch (status) {
+  switch (deferredStatus) {
     case undefined:
       return <LoadingState />;
     case 'undetermined':
