@@ -1,4 +1,5 @@
 import querystring from 'node:querystring';
+import type { Route } from '@playwright/test';
 import { hashPhoneNumber } from '../../domain/phone';
 import { createMemberWithPhone } from '../fixtures/friends';
 import { createMember } from '../support/factories';
@@ -197,4 +198,24 @@ test("the region of the member's own number takes precedence over the device's",
   await openContacts(phone);
 
   await expect(getButton(phone, 'Add Carla Quintero')).toBeVisible();
+});
+
+test('a search typed while the contacts load applies to the list', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(await createAddressBook(server));
+  const matchRequest = new Promise<Route>(resolve => {
+    void phone.page.route('**/api', route =>
+      route.request().postData()?.includes('matchContacts') ? resolve(route) : route.fallback(),
+    );
+  });
+  await openContacts(phone);
+  await expect(phone.page.getByRole('progressbar')).toBeVisible();
+
+  await phone.page.getByLabel('Search contacts').fill('Noor');
+  await (await matchRequest).continue();
+
+  await expect(phone.page.getByText('Noor Haddad')).toBeVisible();
+  await expect(phone.page.getByText('Bartholomew')).toBeHidden();
 });
