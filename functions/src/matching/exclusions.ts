@@ -11,7 +11,10 @@ async function queryBlockedIds(
   context: ServerContext,
   userIds: readonly string[],
 ): Promise<string[][]> {
-  const { docs } = await getBlocks(context).where('blocker_id', 'in', userIds).get();
+  const { docs } = await getBlocks(context)
+    .where('blocker_id', 'in', userIds)
+    .select('blocker_id', 'blocked_id')
+    .get();
   const blocks = docs.map(snapshot => snapshot.data());
   return userIds.map(userId =>
     blocks.filter(block => block.blocker_id === userId).map(block => block.blocked_id),
