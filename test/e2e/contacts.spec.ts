@@ -126,8 +126,9 @@ test('Invite opens the share sheet with the invite text', async ({ server, openP
 
 test('a search narrows the list', async ({ server, openPhone }) => {
   const phone = await openPhone(await createAddressBook(server));
-
   await openContacts(phone);
+  await expect(getButton(phone, 'Invite Bartholomew')).toBeVisible();
+
   await phone.page.getByLabel('Search contacts').fill('NOOR');
 
   await expect(getButton(phone, 'Invite Bartholomew')).toBeHidden();
