@@ -1,15 +1,17 @@
 import { splitIntoBatches } from '../../../domain/batches';
 import { commitMatches } from '../../../functions/src/matching/commitMatch';
-import { enqueueRequest } from '../../../functions/src/matching/enqueueRequest';
 import { queryQueue, toCandidate } from '../../../functions/src/matching/requestStore';
-import { createMember } from '../../support/factories';
-import { setUpTestServer } from '../../support/testServer';
+import {
+  createMembers,
+  enqueueRequests,
+  readConversations,
+  setUpMatchingServer,
+} from './matchingFixture';
 
-const server = setUpTestServer();
+const server = setUpMatchingServer();
 
 test('a cancellation drops only its own pair from a batch', async () => {
-  const members = await Promise.all(Array.from({ length: 6 }, () => createMember(server)));
-  await Promise.all(members.map(({ id }) => enqueueRequest(server, id, 'company')));
+  await enqueueRequests(server, await createMembers(server, 6));
   const pairs = splitIntoBatches(
     (await queryQueue(server, 'adult-company').get()).docs.map(toCandidate),
     2,
@@ -19,5 +21,5 @@ test('a cancellation drops only its own pair from a batch', async () => {
   const matches = await commitMatches(server, pairs);
 
   expect(matches.map(({ pair }) => pairs.indexOf(pair))).toEqual([0, 2]);
-  expect((await server.db.collection('conversations').get()).size).toBe(2);
+  expect(await readConversations(server)).toHaveLength(2);
 });
