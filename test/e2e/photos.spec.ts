@@ -1,5 +1,6 @@
 import { createFriendship, createPair } from '../support/factories';
 import {
+  exhaustUploadRetries,
   getButton,
   getComposer,
   openConversation,
@@ -50,4 +51,19 @@ test('an adult friend receives a photo and views it full screen', async ({ serve
     'naturalWidth',
     640,
   );
+});
+
+test('"Tap to retry" delivers a photo whose upload failed', async ({ server, openPhone }) => {
+  const { member, partner, conversation } = await createPair(server);
+  await createFriendship(server, conversation);
+  const [phone, partnerPhone] = await openConversationOnBothPhones(openPhone, member, partner);
+  const uploads = await phone.failUploads();
+  await pickPhoto(phone);
+  await getButton(phone, 'Send photo').click();
+  await exhaustUploadRetries(phone);
+
+  await uploads.restoreUploads();
+  await getButton(phone, 'Tap to retry').click();
+
+  await expect(getButton(partnerPhone, 'View photo')).toBeVisible();
 });

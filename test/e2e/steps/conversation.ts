@@ -74,3 +74,11 @@ export function openConversationOnBothPhones(
   }
   return Promise.all([openOnPhone(member, partner), openOnPhone(partner, member)]);
 }
+
+/** Advances the phone's clock through the backoff of every automatic retry. */
+export async function exhaustUploadRetries(phone: Phone) {
+  await expect(async () => {
+    await phone.advanceClock(2000);
+    expect(await getButton(phone, 'Tap to retry').isVisible()).toBe(true);
+  }).toPass();
+}
